@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { sizeSchema } from "../directory/location";
+import { emailField, idField, lineField, nameField, optionalField, reasonField } from "../fields";
+import { LIMITS } from "../limits";
+import { labelShape, readLabel } from "../packages/inputs";
+import { typedPhoneField } from "../phone";
+import { channelSchema } from "./order";
+
+export const orderNoField = lineField(40).toUpperCase().min(1, "Scan or type the order number.");
+
+const customer = z.object({
+  customerName: nameField,
+  customerEmail: optionalField(emailField),
+  customerPhone: optionalField(typedPhoneField),
+});
+
+/** A label that is already logged attaches that parcel. No label makes a parcel with a house number. */
+const parcel = z.object(labelShape);
+
+const shelving = z.object({
+  locationId: idField,
+  /** Left out, this means every parcel that the action suits. */
+  packageIds: z.array(idField).min(1).max(LIMITS.orderParcels).optional(),
+  size: sizeSchema.optional(),
+  chilled: z.boolean().optional(),
+});
+
+export const orderInputs = {
+  "order.created": parcel.extend({ orderNo: orderNoField, ...customer.shape }).transform(readLabel),
+  "order.parcel_added": parcel.transform(readLabel),
+  "order.parcel_removed": z.object({ packageId: idField }),
+  "order.shelved": shelving,
+  "order.relocated": shelving,
+  "order.edited": customer.partial().strict(),
+  "order.returned": z.object({ note: reasonField }),
+  "order.notified": z.object({ noticeId: idField, channels: z.array(channelSchema) }),
+  "order.code_missed": z.object({}),
+  "order.picked_up": z.object({}),
+};
