@@ -1,0 +1,141 @@
+-- Packages, their append-only events and images, and the outcomes of the actions that made them.
+
+CREATE TABLE packages (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  site_id uuid NOT NULL,
+  module text NOT NULL,
+  tracking_no text COLLATE "C" NOT NULL,
+  carrier text NOT NULL,
+  weight_kg double precision,
+  pieces integer NOT NULL,
+  status text COLLATE "C" NOT NULL,
+  closed_reason text,
+  recipient_employee_id uuid,
+  addressee text,
+  order_id uuid,
+  master_id uuid,
+  location_id uuid,
+  size text,
+  chilled boolean NOT NULL,
+  damaged boolean NOT NULL,
+  damage_type text,
+  photo_count integer NOT NULL,
+  event_count integer NOT NULL,
+  created_at timestamptz NOT NULL,
+  updated_at timestamptz NOT NULL,
+  status_at timestamptz NOT NULL,
+  finished_at timestamptz,
+  version integer NOT NULL,
+  -- The hash of the last event, on which the next one builds.
+  chain_head bytea NOT NULL,
+  changed_xid xid8 NOT NULL DEFAULT pg_current_xact_id(),
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, site_id) REFERENCES sites,
+  FOREIGN KEY (company_id, recipient_employee_id) REFERENCES employees,
+  FOREIGN KEY (company_id, order_id) REFERENCES orders,
+  FOREIGN KEY (company_id, master_id) REFERENCES masters,
+  FOREIGN KEY (company_id, location_id) REFERENCES locations
+);
+-- Carriers reuse numbers. This finds every package with one, and allows one open among them.
+CREATE UNIQUE INDEX packages_number
+  ON packages (company_id, tracking_no, (CASE WHEN finished_at IS NOT NULL THEN id END)) NULLS NOT DISTINCT;
+CREATE INDEX packages_listed ON packages (company_id, created_at, id);
+CREATE INDEX packages_by_status
+  ON packages (company_id, (CASE WHEN closed_reason IS NULL THEN status ELSE 'closed' END), created_at, id);
+CREATE INDEX packages_at_work ON packages (company_id, coalesce(finished_at, 'infinity'), id);
+CREATE INDEX packages_of_employee ON packages (company_id, recipient_employee_id, created_at, id)
+  WHERE recipient_employee_id IS NOT NULL;
+CREATE INDEX packages_of_order ON packages (company_id, order_id) WHERE order_id IS NOT NULL;
+CREATE INDEX packages_of_master ON packages (company_id, master_id) WHERE master_id IS NOT NULL;
+CREATE INDEX packages_unaddressed ON packages (company_id, created_at, id) WHERE addressee IS NOT NULL;
+-- Every search reads the whole pending list, so it is kept short.
+CREATE INDEX packages_search ON packages USING gin (fragments(tracking_no)) WITH (gin_pending_list_limit = 256);
+CREATE INDEX packages_changed ON packages (company_id, changed_xid, id);
+CREATE TRIGGER stamp BEFORE UPDATE ON packages FOR EACH ROW EXECUTE FUNCTION stamp_change();
+
+CREATE TABLE events (
+  company_id uuid NOT NULL,
+  package_id uuid NOT NULL,
+  seq integer NOT NULL,
+  action_id uuid NOT NULL,
+  type text NOT NULL,
+  applied boolean NOT NULL,
+  user_id uuid NOT NULL,
+  handed_in_by uuid,
+  site_id uuid NOT NULL,
+  status_before text,
+  status_after text NOT NULL,
+  recipient_employee_id uuid,
+  from_location_id uuid,
+  to_location_id uuid,
+  master_id uuid,
+  at timestamptz(3) NOT NULL,
+  recorded_at timestamptz(3) NOT NULL,
+  clock_suspect boolean NOT NULL,
+  facts jsonb NOT NULL,
+  -- The salted digest of the row in event_details.
+  details_digest bytea NOT NULL,
+  -- Covers this event and the hash of the one before it.
+  hash bytea NOT NULL,
+  PRIMARY KEY (company_id, package_id, seq),
+  FOREIGN KEY (company_id, package_id) REFERENCES packages,
+  FOREIGN KEY (company_id, user_id) REFERENCES users,
+  FOREIGN KEY (company_id, handed_in_by) REFERENCES users,
+  FOREIGN KEY (company_id, site_id) REFERENCES sites,
+  FOREIGN KEY (company_id, recipient_employee_id) REFERENCES employees,
+  FOREIGN KEY (company_id, from_location_id) REFERENCES locations,
+  FOREIGN KEY (company_id, to_location_id) REFERENCES locations,
+  FOREIGN KEY (company_id, master_id) REFERENCES masters
+);
+CREATE INDEX events_of_master ON events (company_id, master_id, type) WHERE master_id IS NOT NULL;
+
+CREATE FUNCTION refuse_rewrite() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE EXCEPTION '% is append-only', TG_TABLE_NAME;
+END $$;
+CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON events EXECUTE FUNCTION refuse_rewrite();
+
+-- An event's names, notes and images. Erasure deletes the row, salt and all.
+CREATE TABLE event_details (
+  company_id uuid NOT NULL,
+  package_id uuid NOT NULL,
+  seq integer NOT NULL,
+  salt bytea NOT NULL,
+  details jsonb NOT NULL,
+  PRIMARY KEY (company_id, package_id, seq),
+  FOREIGN KEY (company_id, package_id, seq) REFERENCES events
+);
+CREATE TRIGGER append_only BEFORE UPDATE ON event_details EXECUTE FUNCTION refuse_rewrite();
+
+CREATE TABLE images (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  package_id uuid NOT NULL,
+  kind text NOT NULL,
+  sha256 bytea NOT NULL,
+  PRIMARY KEY (company_id, id),
+  FOREIGN KEY (company_id, package_id) REFERENCES packages
+);
+CREATE INDEX images_of_package ON images (company_id, package_id);
+
+-- Kept for good, since a phone may send an action again after any time. Nothing here is personal.
+CREATE TABLE outcomes (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  gist text NOT NULL,
+  result text NOT NULL,
+  record_id uuid,
+  basis integer,
+  duplicate boolean NOT NULL,
+  problem jsonb,
+  PRIMARY KEY (company_id, id)
+);
+
+-- A second phone's id for a package or order that the first phone made.
+CREATE TABLE aliases (
+  company_id uuid NOT NULL,
+  id uuid NOT NULL,
+  record_id uuid NOT NULL,
+  PRIMARY KEY (company_id, id)
+);

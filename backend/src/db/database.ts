@@ -1,0 +1,74 @@
+import { createHash } from "node:crypto";
+import { SECOND } from "@handtrail/domain";
+import pg from "pg";
+
+export type Statement = string | { name: string; text: string };
+
+/** The pool, or one transaction. */
+export interface Sql {
+  rows<Row = never>(statement: Statement, values?: unknown[]): Promise<Row[]>;
+}
+
+export interface Database extends Sql {
+  readonly pool: pg.Pool;
+  /** Resolves after the commit. Anything thrown rolls back. */
+  transaction<T>(work: (tx: Sql) => Promise<T>): Promise<T>;
+}
+
+/** For hot statements whose best plan does not depend on their values. */
+export function prepared(text: string): Statement {
+  return { name: createHash("sha1").update(text).digest("hex"), text };
+}
+
+// Rows come back as the API shows them: times as ISO text, and hashes as hex.
+const { builtins, getTypeParser } = pg.types;
+const parseTime: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTime(text).toISOString());
+types.setTypeParser(builtins.BYTEA, (text: string) => text.slice("\\x".length));
+
+function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
+  return {
+    async rows(statement, values) {
+      const query = typeof statement === "string" ? { text: statement } : statement;
+      return (await client.query({ ...query, values })).rows;
+    },
+  };
+}
+
+export function openDatabase(connectionString: string, poolSize = 10): Database {
+  const pool = new pg.Pool({
+    connectionString,
+    max: poolSize,
+    types,
+    // Statements that a transaction sends together cost one round trip.
+    pipeline: true,
+    keepAlive: true,
+    connectionTimeoutMillis: 10 * SECOND,
+    statement_timeout: 30 * SECOND,
+    idle_in_transaction_session_timeout: 60 * SECOND,
+  });
+  // A dropped connection fails its queries, which report it. Unheard, it would end the process.
+  const ignore = (): void => undefined;
+  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+
+  return {
+    ...sqlOn(pool),
+    pool,
+    async transaction(work) {
+      const client = await pool.connect();
+      let broken = false;
+      try {
+        await client.query("BEGIN");
+        const result = await work(sqlOn(client));
+        await client.query("COMMIT");
+        return result;
+      } catch (error) {
+        await client.query("ROLLBACK").catch(() => (broken = true));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+  };
+}

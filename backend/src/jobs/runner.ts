@@ -1,0 +1,40 @@
+import { Logger, parseCronItems, run, type RunnerOptions, type Task } from "graphile-worker";
+import { sweepSignIns } from "../auth/sweep";
+import type { Context } from "../context";
+import type { Running } from "../server";
+import type { Job } from "./queue";
+
+export const JOBS: Job[] = [sweepSignIns];
+
+export function workerOptions(context: Context): RunnerOptions {
+  const taskOf =
+    (job: Job): Task =>
+    async (payload, { job: { attempts, max_attempts } }) => {
+      try {
+        await job.run(context, job.payload.parse(payload), { last: attempts >= max_attempts });
+      } catch (error) {
+        context.log.warn({ err: error, job: job.name, attempts }, "job failed");
+        // The queue stores and logs the message, and the original may quote an address.
+        throw new Error(`${job.name} failed`);
+      }
+    };
+  return {
+    connectionString: context.settings.DATABASE_URL,
+    maxPoolSize: 3,
+    concurrency: 3,
+    noHandleSignals: true,
+    taskList: Object.fromEntries(JOBS.map((job) => [job.name, taskOf(job)])),
+    logger: new Logger(
+      () => (level, message) => context.log[level === "error" ? "warn" : "debug"](message),
+    ),
+  };
+}
+
+export function startJobs(context: Context): Promise<Running> {
+  const scheduled = JOBS.flatMap(({ name, schedule }) =>
+    schedule
+      ? [{ task: name, match: schedule, options: { maxAttempts: 1, backfillPeriod: 0 } }]
+      : [],
+  );
+  return run({ ...workerOptions(context), parsedCronItems: parseCronItems(scheduled) });
+}

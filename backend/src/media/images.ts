@@ -1,0 +1,88 @@
+import { extname } from "node:path";
+import {
+  clearanceUnder,
+  found,
+  imageUrl,
+  Refusal,
+  refuse,
+  requireModule,
+  type UploadFields,
+} from "@handtrail/domain";
+import type { Caller } from "../auth/caller";
+import type { Context } from "../context";
+import { readParcel } from "../packages/detail";
+import { findParcel } from "../packages/parcelSql";
+import { sha256 } from "../secrets";
+import { outboxActor } from "../sync/actor";
+import { applyOne, writing } from "../sync/writePath";
+import { cleanImage } from "./cleanImage";
+import { findImage, insertImages, mediaKeyOf } from "./imageSql";
+
+/** Stores a parcel's signature, or its photo together with the photo's event. Gives the image's address. */
+export async function addImage(
+  context: Context,
+  caller: Caller,
+  packageId: string,
+  id: string,
+  upload: Buffer,
+  fields: UploadFields,
+): Promise<string> {
+  const { db, media, log } = context;
+  const { kind, at, siteId, revision = caller.company.revision } = fields;
+  const companyId = caller.company.id;
+  const actor = await outboxActor(context, caller, fields);
+  const parcel = found(await findParcel(db, companyId, packageId), "package");
+  requireModule(clearanceUnder(actor, revision), parcel.module);
+
+  const bytes = await cleanImage(upload, kind);
+  const image = {
+    id,
+    companyId,
+    packageId: parcel.id,
+    kind,
+    sha256: sha256(bytes).toString("hex"),
+  };
+  const url = imageUrl(id);
+  await writing(db, async (tx) => {
+    const earlier = await findImage(tx, companyId, id);
+    if (earlier && (earlier.packageId !== parcel.id || earlier.kind !== kind)) {
+      refuse("id_reused", "This Idempotency-Key was used for another image.");
+    }
+    if (earlier) return;
+    await insertImages(tx, companyId, [image]);
+    if (kind === "photo") {
+      const photo = {
+        id,
+        type: "package.photo",
+        recordId: parcel.id,
+        at,
+        siteId,
+        revision,
+        payload: { photoUrl: url },
+      } as const;
+      const { outcome } = await applyOne(tx, caller, actor, photo);
+      if (outcome.problem) throw Refusal.of(outcome.problem);
+    }
+    // Before the commit, so that no record ever names a file that is not there.
+    await media.put(mediaKeyOf(image), bytes).catch((error: unknown) => {
+      log.error({ err: error }, "media folder cannot be written");
+      throw new Refusal(
+        503,
+        "media_unavailable",
+        "The server cannot store images just now. Try again later.",
+      );
+    });
+  });
+  return url;
+}
+
+export async function readImage(
+  { db, media }: Context,
+  caller: Caller,
+  id: string,
+): Promise<{ type: string; bytes: Buffer }> {
+  const image = found(await findImage(db, caller.company.id, id), "image");
+  await readParcel(db, caller, image.packageId);
+  const key = mediaKeyOf(image);
+  return { type: extname(key), bytes: await media.read(key) };
+}

@@ -1,0 +1,114 @@
+import type {
+  Alias,
+  Draft,
+  Employee,
+  KeptOutcome,
+  LedgerView,
+  Master,
+  Order,
+  Parcel,
+  ParcelImage,
+  Site,
+  StorageLocation,
+} from "@handtrail/domain";
+import { SITE_FIELDS } from "../company/sites";
+import { extendChains } from "../custody/chain";
+import type { Sql } from "../db/database";
+import { EMPLOYEE_FIELDS } from "../directory/employeeSql";
+import { LOCATION_FIELDS } from "../directory/locationSql";
+import { MASTER_FIELDS, saveMasters } from "../masters/masterSql";
+import { IMAGE_FIELDS } from "../media/imageSql";
+import { ORDER_FIELDS, saveOrders } from "../orders/orderSql";
+import { appendEvents } from "../packages/eventSql";
+import { PARCEL_FIELDS, saveParcels } from "../packages/parcelSql";
+import { ALIAS_FIELDS, keepAliases, keepOutcomes, OUTCOME_FIELDS } from "./outcomeSql";
+import { rowSource, StoredRows } from "./storedRows";
+
+const LOCKED = "ORDER BY id FOR NO KEY UPDATE";
+
+const SOURCES = {
+  packages: rowSource(
+    "packages",
+    `${PARCEL_FIELDS}, chain_head AS "chainHead"`,
+    ["trackingNo", "orderId", "masterId"],
+    LOCKED,
+  ),
+  orders: rowSource("orders", ORDER_FIELDS, ["orderNo"], LOCKED),
+  masters: rowSource("masters", MASTER_FIELDS, ["reference"], LOCKED),
+  aliases: rowSource("aliases", ALIAS_FIELDS),
+  outcomes: rowSource("outcomes", OUTCOME_FIELDS),
+  employees: rowSource("employees", EMPLOYEE_FIELDS),
+  locations: rowSource("locations", LOCATION_FIELDS),
+  sites: rowSource("sites", SITE_FIELDS),
+  images: rowSource("images", IMAGE_FIELDS),
+};
+
+/** A finished record must give up its number before the next one takes it. */
+function finishedFirst<Row extends { finishedAt: string | null }>(rows: Row[]): Row[] {
+  return rows.sort((a, b) => Number(!a.finishedAt) - Number(!b.finishedAt));
+}
+
+/** One company's ledger in PostgreSQL, within one transaction. Records that it reads stay locked. */
+export class StoredLedger implements LedgerView {
+  readonly packages = new StoredRows<
+    Parcel & { chainHead: string },
+    "trackingNo" | "orderId" | "masterId"
+  >(SOURCES.packages);
+  readonly orders = new StoredRows<Order, "orderNo">(SOURCES.orders);
+  readonly masters = new StoredRows<Master, "reference">(SOURCES.masters);
+  readonly aliases = new StoredRows<Alias>(SOURCES.aliases);
+  readonly outcomes = new StoredRows<KeptOutcome>(SOURCES.outcomes);
+  readonly employees = new StoredRows<Employee>(SOURCES.employees);
+  readonly locations = new StoredRows<StorageLocation>(SOURCES.locations);
+  readonly sites = new StoredRows<Site>(SOURCES.sites);
+  readonly images = new StoredRows<ParcelImage>(SOURCES.images);
+
+  constructor(
+    private readonly tx: Sql,
+    private readonly companyId: string,
+  ) {}
+
+  /**
+   * Runs a pure decision, fetches the rows that it looked for, and runs it again until it misses
+   * none. So no list of what each rule reads can fall out of step with the rules, and a batch of
+   * 200 takes the same few round trips as one action.
+   */
+  async settle<T>(decision: (ledger: LedgerView) => T): Promise<T> {
+    // Masters and orders lock before their parcels.
+    const tables = [
+      this.masters,
+      this.orders,
+      this.packages,
+      this.aliases,
+      this.outcomes,
+      this.employees,
+      this.locations,
+      this.sites,
+      this.images,
+    ];
+    for (;;) {
+      const result = decision(this);
+      const fetches = tables.flatMap((table) => table.fetchWanted(this.tx, this.companyId));
+      if (fetches.length === 0) return result;
+      await Promise.all(fetches);
+    }
+  }
+
+  async save(writes: Draft): Promise<void> {
+    const { tx, companyId } = this;
+    const heads = new Map(this.packages.fetched.own().map(({ id, chainHead }) => [id, chainHead]));
+    const links = extendChains(companyId, writes.events, heads);
+    const parcels = writes.packages
+      .own()
+      .map((parcel) => ({ ...parcel, chainHead: heads.get(parcel.id) }));
+    // Sent together and run in this order, which the foreign keys need.
+    await Promise.all([
+      keepOutcomes(tx, companyId, writes.outcomes.own()),
+      keepAliases(tx, companyId, writes.aliases.own()),
+      saveMasters(tx, companyId, writes.masters.own()),
+      saveOrders(tx, companyId, finishedFirst(writes.orders.own())),
+      saveParcels(tx, companyId, finishedFirst(parcels)),
+      appendEvents(tx, companyId, links),
+    ]);
+  }
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import {
+  type Action,
+  type ActionType,
+  type Actor,
+  decideBatch,
+  type Outcome,
+  type Parcel,
+  Refusal,
+  type SyncReply,
+} from "@handtrail/domain";
+import type { Caller } from "../auth/caller";
+import type { Context } from "../context";
+import type { Database, Sql } from "../db/database";
+import { lostRace } from "../db/faults";
+import { actorOf } from "./actor";
+import { StoredLedger } from "./storedLedger";
+
+const RACE_TRIES = 5;
+
+/** A transaction that starts over if it loses a race, so its work must touch only the database. */
+export async function writing<T>(db: Database, work: (tx: Sql) => Promise<T>): Promise<T> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await db.transaction(work);
+    } catch (error) {
+      if (!lostRace(error) || tries === RACE_TRIES) throw error;
+    }
+  }
+}
+
+const withoutChainHead = ({ chainHead, ...parcel }: Parcel & { chainHead?: string }): Parcel =>
+  parcel;
+
+/** The one way in which parcels, orders and masters change. Effects and outcomes commit together. */
+export async function applyBatch(
+  tx: Sql,
+  caller: Caller,
+  actor: Actor,
+  batch: (Action | Outcome)[],
+): Promise<SyncReply> {
+  const ledger = new StoredLedger(tx, actor.companyId);
+  ledger.sites.fetched.put(caller.site);
+  const { reply, writes } = await ledger.settle((view) => decideBatch(batch, view, actor));
+  await ledger.save(writes);
+  return { ...reply, packages: reply.packages.map(withoutChainHead) };
+}
+
+/** An action, less what the server can fill in when it is done here and now. */
+export type Deed<T extends ActionType = ActionType> = Pick<
+  Action<T>,
+  "type" | "recordId" | "payload"
+> &
+  Partial<Action<T>>;
+
+export interface Applied extends SyncReply {
+  outcome: Outcome;
+}
+
+/** A batch of one. A conflict or a refusal comes back as its outcome, for the caller to commit. */
+export async function applyOne<T extends ActionType>(
+  tx: Sql,
+  caller: Caller,
+  actor: Actor,
+  deed: Deed<T>,
+): Promise<Applied> {
+  const {
+    id = randomUUID(),
+    at = actor.now,
+    siteId = caller.site.id,
+    revision = caller.company.revision,
+  } = deed;
+  const reply = await applyBatch(tx, caller, actor, [{ ...deed, id, at, siteId, revision }]);
+  const [outcome] = reply.outcomes;
+  if (!outcome) throw new Error("An action was left without an outcome.");
+  return { ...reply, outcome };
+}
+
+/** Does one action as part of a larger transaction. Anything but success is thrown. */
+export async function perform<T extends ActionType>(
+  context: Pick<Context, "clock">,
+  tx: Sql,
+  caller: Caller,
+  deed: Deed<T>,
+): Promise<Applied> {
+  const applied = await applyOne(tx, caller, actorOf(context, caller), deed);
+  if (applied.outcome.problem) throw Refusal.of(applied.outcome.problem);
+  return applied;
+}

@@ -1,0 +1,55 @@
+import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+/** Waits for something that happens outside the request that caused it. */
+export async function eventually(find, what = "the condition") {
+  for (let waited = 0; waited < 15_000; waited += 20) {
+    const result = await find();
+    if (result) return result;
+    await sleep(20);
+  }
+  throw new Error(`Gave up waiting for ${what}.`);
+}
+
+/** A real SMTP server that keeps what it accepts. Set `refuseWith` to a reply code to turn mail away. */
+export async function startMailbox() {
+  const mails = [];
+  const read = new Set();
+  const smtp = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo: (_address, _session, done) =>
+      done(
+        mailbox.refuseWith &&
+          Object.assign(new Error("Refused"), { responseCode: mailbox.refuseWith }),
+      ),
+    onData: (stream, _session, done) =>
+      simpleParser(stream, { keepCidLinks: true }).then((mail) => {
+        mails.push(mail);
+        done();
+      }, done),
+  });
+  // A sender that is killed resets its connection.
+  smtp.on("error", () => undefined);
+  await once(smtp.listen(0, "127.0.0.1"), "listening");
+
+  const mailbox = {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    refuseWith: undefined,
+    to: (address) => mails.filter((mail) => mail.to.text === address),
+    /** The next unread mail to an address. */
+    async next(address) {
+      const mail = await eventually(
+        () => mailbox.to(address).find((m) => !read.has(m)),
+        `a mail to ${address}`,
+      );
+      read.add(mail);
+      return mail;
+    },
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+  return mailbox;
+}
