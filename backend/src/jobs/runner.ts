@@ -1,10 +1,20 @@
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from "graphile-worker";
 import { sweepSignIns } from "../auth/sweep";
 import type { Context } from "../context";
+import { orderJobs } from "../orders/jobs";
+import { recipientJobs } from "../recipients/jobs";
+import { custodyJobs } from "../custody/jobs";
+import { companyJobs } from "../company/jobs";
 import type { Running } from "../server";
 import type { Job } from "./queue";
 
-export const JOBS: Job[] = [sweepSignIns];
+export const JOBS: Job[] = [
+  sweepSignIns,
+  ...companyJobs,
+  ...custodyJobs,
+  ...recipientJobs,
+  ...orderJobs,
+];
 
 export function workerOptions(context: Context): RunnerOptions {
   const taskOf =

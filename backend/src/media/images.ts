@@ -7,6 +7,7 @@ import {
   refuse,
   requireModule,
   type UploadFields,
+  type UploadReply,
 } from "@handtrail/domain";
 import type { Caller } from "../auth/caller";
 import type { Context } from "../context";
@@ -18,7 +19,7 @@ import { applyOne, writing } from "../sync/writePath";
 import { cleanImage } from "./cleanImage";
 import { findImage, insertImages, mediaKeyOf } from "./imageSql";
 
-/** Stores a parcel's signature, or its photo together with the photo's event. Gives the image's address. */
+/** Stores a parcel's signature, or its photo together with the photo's event. */
 export async function addImage(
   context: Context,
   caller: Caller,
@@ -26,7 +27,7 @@ export async function addImage(
   id: string,
   upload: Buffer,
   fields: UploadFields,
-): Promise<string> {
+): Promise<UploadReply> {
   const { db, media, log } = context;
   const { kind, at, siteId, revision = caller.company.revision } = fields;
   const companyId = caller.company.id;
@@ -43,12 +44,12 @@ export async function addImage(
     sha256: sha256(bytes).toString("hex"),
   };
   const url = imageUrl(id);
-  await writing(db, async (tx) => {
+  const record = await writing(db, async (tx) => {
     const earlier = await findImage(tx, companyId, id);
     if (earlier && (earlier.packageId !== parcel.id || earlier.kind !== kind)) {
       refuse("id_reused", "This Idempotency-Key was used for another image.");
     }
-    if (earlier) return;
+    if (earlier) return parcel;
     await insertImages(tx, companyId, [image]);
     if (kind === "photo") {
       const photo = {
@@ -72,8 +73,9 @@ export async function addImage(
         "The server cannot store images just now. Try again later.",
       );
     });
+    return found(await findParcel(tx, companyId, parcel.id), "package");
   });
-  return url;
+  return { url, record };
 }
 
 export async function readImage(

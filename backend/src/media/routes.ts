@@ -1,5 +1,4 @@
-import { LIMITS, uploadFieldsSchema } from "@handtrail/domain";
-import { z } from "zod";
+import { LIMITS, uploadFieldsSchema, uploadReplySchema } from "@handtrail/domain";
 import { route } from "../http/route";
 import { addImage, readImage } from "./images";
 
@@ -12,10 +11,9 @@ export const mediaRoutes = [
     status: 201,
     uploadLimit: LIMITS.imageBytes,
     body: uploadFieldsSchema,
-    reply: z.object({ url: z.string() }),
-    handle: async ({ context, caller, id, actionId, file, body }) => ({
-      url: await addImage(context, caller, id, actionId, file, body),
-    }),
+    reply: uploadReplySchema,
+    handle: ({ context, caller, id, actionId, file, body }) =>
+      addImage(context, caller, id, actionId, file, body),
   }),
   route({
     method: "get",

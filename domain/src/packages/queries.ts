@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { moduleSchema } from "../company/access";
+import { type Module, moduleSchema } from "../company/access";
 import { idField, searchQuerySchema } from "../fields";
 import { parcelEventSchema } from "./event";
-import { parcelSchema, parcelStatusSchema } from "./parcel";
+import { parcelSchema, type ParcelStatus, parcelStatusSchema, STATUS_NAMES } from "./parcel";
 
 export const parcelQuerySchema = searchQuerySchema.extend({
   /** "closed" finds those closed with a reason, which no other status does. */
@@ -19,3 +19,28 @@ export const parcelDetailSchema = parcelSchema.extend({
   ),
 });
 export type ParcelDetail = z.infer<typeof parcelDetailSchema>;
+
+const MODULE_STATUSES: Record<Module, ParcelStatus[]> = {
+  internal_ops: [
+    "assigned",
+    "in_transit",
+    "held",
+    "attempted",
+    "delivered",
+    "desk_pickup",
+    "transferred_mailroom",
+  ],
+  click_collect: ["shelved", "notified", "picked_up", "returned"],
+  crossdock: ["consolidated", "shipped"],
+};
+
+/** The status filters that make sense in some modules. */
+export function statusFilters(
+  modules: Module[],
+): { value: NonNullable<ParcelQuery["status"]>; label: string }[] {
+  const statuses = ["received" as const, ...modules.flatMap((module) => MODULE_STATUSES[module])];
+  return [
+    ...statuses.map((value) => ({ value, label: STATUS_NAMES[value] })),
+    { value: "closed", label: "Closed" },
+  ];
+}

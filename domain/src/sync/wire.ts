@@ -38,6 +38,9 @@ export const uploadFieldsSchema = senderSchema.extend({
 });
 export type UploadFields = z.infer<typeof uploadFieldsSchema>;
 
+export const uploadReplySchema = z.object({ url: z.string(), record: parcelSchema });
+export type UploadReply = z.infer<typeof uploadReplySchema>;
+
 const recordsSchema = z.object({
   packages: z.array(parcelSchema),
   orders: z.array(orderSchema),

@@ -1,0 +1,4 @@
+export * from "./action";
+export * from "./actor";
+export * from "./decide";
+export * from "./outcome";

@@ -1,0 +1,107 @@
+import { Refusal } from "@handtrail/domain";
+import type { Device, Folder } from "./device";
+import { Observable } from "./observable";
+import { imageKindOf, type OutboxItem, outboxItemSchema } from "./outboxItem";
+import { readStored } from "./stored";
+
+export const outboxPrefix = (server: string): string => `outbox|${server}|`;
+
+/** One user's unsent and parked actions for one server: a key for each, and a file for each image. */
+export class Outbox {
+  /** In order. */
+  readonly items = new Observable<readonly OutboxItem[]>([]);
+  readonly images: Folder;
+  private readonly prefix: string;
+
+  constructor(
+    private readonly device: Device,
+    server: string,
+    userId: string,
+  ) {
+    this.prefix = `${outboxPrefix(server)}${userId}|`;
+    this.images = device.folder(`images-${userId}`);
+  }
+
+  async load(): Promise<void> {
+    const keys = (await this.device.keyValues.getAllKeys()).filter((key) =>
+      key.startsWith(this.prefix),
+    );
+    this.show(await this.read(keys));
+  }
+
+  /**
+   * Follows another tab's change. A waiting action that the other tab has sent stays here until
+   * this tab has sent it too: that changes nothing on the server, and brings this tab the result.
+   */
+  async follow(key: string): Promise<boolean> {
+    if (!key.startsWith(this.prefix)) return false;
+    this.show(
+      await this.read([key]),
+      this.items.get().filter((item) => item.parked && this.keyOf(item) === key),
+    );
+    return true;
+  }
+
+  pending(): OutboxItem[] {
+    return this.items.get().filter((item) => !item.parked);
+  }
+
+  /** After all that is queued, whatever the clock says. The clock orders the work of two tabs. */
+  nextPlace(): number {
+    return Math.max(this.device.now() * 1000, (this.items.get().at(-1)?.place ?? 0) + 1);
+  }
+
+  /** Stores new actions, with the images at the given addresses by action id: all of them or none. */
+  async add(items: OutboxItem[], imageUris: Map<string, string>): Promise<void> {
+    try {
+      for (const [id, uri] of imageUris) await this.images.keep(id, uri);
+      await this.write(items);
+    } catch {
+      await this.remove(items).catch(() => undefined);
+      throw new Refusal(
+        507,
+        "not_stored",
+        "This was not saved: the phone's storage is full or failing. Free some space and try again.",
+      );
+    }
+    this.items.set([...this.items.get(), ...items]);
+  }
+
+  /** Stores changed items, except those that another tab has dealt with meanwhile. */
+  async update(items: OutboxItem[]): Promise<void> {
+    if (items.length === 0) return;
+    const stored = new Set((await this.read(items.map(this.keyOf))).map(this.keyOf));
+    const kept = items.filter((item) => stored.has(this.keyOf(item)));
+    // On a full disk the stored item stays as it was, and gets the same answer after a restart.
+    await this.write(kept).catch(() => undefined);
+    this.show(kept, items);
+  }
+
+  async remove(items: OutboxItem[]): Promise<void> {
+    if (items.length === 0) return;
+    await this.device.keyValues.multiRemove(items.map(this.keyOf));
+    this.show([], items);
+    for (const { action } of items) if (imageKindOf(action)) await this.images.remove(action.id);
+  }
+
+  private readonly keyOf = (item: OutboxItem): string => this.prefix + item.action.id;
+
+  /** An item of a later format is left in storage, for the release that can send it. */
+  private async read(keys: string[]): Promise<OutboxItem[]> {
+    const pairs = await this.device.keyValues.multiGet(keys);
+    return pairs.flatMap(([, text]) => readStored(outboxItemSchema, text) ?? []);
+  }
+
+  private async write(items: OutboxItem[]): Promise<void> {
+    if (items.length > 0)
+      await this.device.keyValues.multiSet(
+        items.map((item) => [this.keyOf(item), JSON.stringify(item)]),
+      );
+  }
+
+  private show(changed: OutboxItem[], gone: OutboxItem[] = []): void {
+    const replaced = new Set([...changed, ...gone].map(({ action }) => action.id));
+    const others = this.items.get().filter(({ action }) => !replaced.has(action.id));
+    this.items.set([...others, ...changed].sort((a, b) => a.place - b.place));
+  }
+}
