@@ -1,0 +1,1 @@
+export { MailroomHome as default } from "../../../src/components/mailroom/MailroomHome";

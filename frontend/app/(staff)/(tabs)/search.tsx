@@ -1,0 +1,1 @@
+export { SearchHome as default } from "../../../src/components/search/SearchHome";

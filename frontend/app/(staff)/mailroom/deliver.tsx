@@ -1,0 +1,4 @@
+import { DeliverStep } from "../../../src/components/mailroom/DeliverStep";
+import { onChosenParcels } from "../../../src/components/parcels/ChosenParcels";
+
+export default onChosenParcels(DeliverStep);

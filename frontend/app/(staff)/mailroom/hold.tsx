@@ -1,0 +1,4 @@
+import { HoldStep } from "../../../src/components/mailroom/PlaceStep";
+import { onChosenParcels } from "../../../src/components/parcels/ChosenParcels";
+
+export default onChosenParcels(HoldStep);

@@ -1,0 +1,1 @@
+export { EmployeeList as default } from "../../../src/components/directory/AdminLists";

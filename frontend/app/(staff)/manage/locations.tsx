@@ -1,0 +1,1 @@
+export { LocationList as default } from "../../../src/components/directory/AdminLists";

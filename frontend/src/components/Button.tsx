@@ -1,0 +1,117 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, Pressable, StyleSheet, Text, View } from "react-native";
+import { corner, font, palette, space, target, tones } from "../../constants/tokens";
+import { Icon, type IconName } from "./Icon";
+
+const LOOKS = {
+  filled: { ink: palette.card, backgroundColor: palette.teal, borderColor: palette.teal },
+  outline: { ink: palette.teal, backgroundColor: palette.card, borderColor: palette.teal },
+  danger: { ink: palette.card, backgroundColor: tones.bad.text, borderColor: tones.bad.text },
+  plain: { ink: palette.teal, backgroundColor: "transparent", borderColor: "transparent" },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress(): unknown;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  /** For the dock. */
+  gloved?: boolean;
+  /** Shares the width of a `ButtonRow`. */
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  look = "filled",
+  icon,
+  busy,
+  disabled,
+  gloved,
+  grow,
+}: ButtonProps): ReactNode {
+  const { ink, ...surface } = LOOKS[look];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        surface,
+        gloved && styles.gloved,
+        grow && styles.grow,
+        disabled && styles.disabled,
+        pressed && styles.pressed,
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator color={ink} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <Text style={[font.strong, styles.label, { color: ink }]}>{label}</Text>
+    </Pressable>
+  );
+}
+
+interface IconButtonProps extends Pick<ButtonProps, "label" | "onPress" | "gloved"> {
+  icon: IconName;
+  color?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  gloved,
+  color = palette.text,
+}: IconButtonProps): ReactNode {
+  const size = gloved ? target.glove : target.thumb;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.square,
+        { width: size, height: size },
+        pressed && [styles.pressed, styles.disabled],
+      ]}
+    >
+      <Icon name={icon} size={24} color={color} />
+    </Pressable>
+  );
+}
+
+/** Buttons side by side, which wrap when the text is large. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: target.thumb,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    paddingVertical: 13,
+    paddingHorizontal: space.lg,
+    borderRadius: corner.md,
+    borderWidth: 1,
+    maxWidth: "100%",
+  },
+  gloved: { minHeight: target.glove },
+  grow: { flexGrow: 1 },
+  label: { flexShrink: 1, textAlign: "center" },
+  disabled: { opacity: 0.5 },
+  pressed: { transform: [{ scale: 0.96 }] },
+  square: { alignItems: "center", justifyContent: "center", borderRadius: corner.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+});

@@ -1,0 +1,65 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants/tokens";
+import { useTask } from "../hooks/useTask";
+import { Card } from "./Card";
+
+interface CardListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  "onEndReached" | "renderScrollComponent"
+> {
+  items: readonly Item[];
+  row(item: Item): ReactNode;
+  /** Scrolls away with the list. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** What stands in place of no rows: loading, failed or empty. */
+  blank: ReactNode;
+  onRefresh?(): Promise<unknown>;
+}
+
+/** A list of any length, with each row on a card. */
+export function CardList<Item extends { id: string }>({
+  items,
+  row,
+  header,
+  footer,
+  blank,
+  onRefresh,
+  ...list
+}: CardListProps<Item>): ReactNode {
+  const refresh = useTask(async () => onRefresh?.());
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <Card flush style={styles.card}>
+          {row(item)}
+        </Card>
+      )}
+      ListHeaderComponent={<View style={header ? styles.header : styles.top}>{header}</View>}
+      ListEmptyComponent={<View>{blank}</View>}
+      ListFooterComponent={<View style={styles.header}>{footer}</View>}
+      // New rows come in at the top, where they should be seen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshing={refresh.busy}
+      onRefresh={onRefresh && refresh.run}
+      {...list}
+    />
+  );
+}
+
+/** What stays in view above a list, such as its search box. */
+export function ListTools({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.tools}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: space.lg, marginBottom: space.sm },
+  header: { padding: space.lg, paddingBottom: space.md, gap: space.lg },
+  top: { height: space.md },
+  tools: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.xs },
+});

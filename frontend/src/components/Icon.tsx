@@ -1,0 +1,41 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { Tone } from "@handtrail/domain";
+import type { ComponentProps, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { corner, palette, tones } from "../../constants/tokens";
+
+export type IconName = ComponentProps<typeof Ionicons>["name"];
+
+/** Always beside words or a label, so screen readers skip it. */
+export function Icon({
+  name,
+  size = 20,
+  color = palette.secondary,
+}: {
+  name: IconName;
+  size?: number;
+  color?: string;
+}): ReactNode {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}
+
+export function IconSquare({
+  name,
+  tone = "brand",
+  size = 40,
+}: {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}): ReactNode {
+  const shape = { width: size, height: size, borderRadius: size > 48 ? corner.lg : corner.md };
+  return (
+    <View style={[styles.square, shape, { backgroundColor: tones[tone].wash }]}>
+      <Icon name={name} size={size / 2} color={tones[tone].text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: { alignItems: "center", justifyContent: "center" },
+});

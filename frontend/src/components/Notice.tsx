@@ -1,0 +1,61 @@
+import type { Tone } from "@handtrail/domain";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, Text, View } from "react-native";
+import { corner, font, space, target, tones } from "../../constants/tokens";
+import { Icon, type IconName } from "./Icon";
+
+const ICONS: Partial<Record<Tone, IconName>> = {
+  good: "checkmark-circle-outline",
+  warning: "warning-outline",
+  bad: "alert-circle-outline",
+};
+
+export interface NoticeProps {
+  tone: Tone;
+  message: string;
+  icon?: IconName;
+  action?: { label: string; onPress(): unknown };
+}
+
+/** A message in a tone, with its action at the right. */
+export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode {
+  const { text: color, wash } = tones[tone];
+  return (
+    <View
+      role={tone === "bad" ? "alert" : "status"}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: wash }]}
+    >
+      <Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} color={color} />
+      <Text style={[font.link, styles.message, { color }]}>{message}</Text>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
+          <Text style={[font.link, styles.actionLabel, { color }]}>{action.label}</Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: corner.md,
+  },
+  message: { flex: 1, paddingVertical: space.md },
+  action: {
+    minHeight: target.thumb,
+    minWidth: target.thumb,
+    maxWidth: "40%",
+    justifyContent: "center",
+  },
+  actionLabel: { textAlign: "right", textDecorationLine: "underline" },
+  pressed: { opacity: 0.6 },
+});

@@ -1,0 +1,83 @@
+import type { Tone } from "@handtrail/domain";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, Text, View } from "react-native";
+import { corner, font, palette, space, target } from "../../constants/tokens";
+import { Icon, type IconName, IconSquare } from "./Icon";
+
+interface RowProps {
+  icon: IconName;
+  tone?: Tone;
+  /** A small label over the title. */
+  caption?: string;
+  title: ReactNode;
+  /** Shown on one line, without the empty ones. */
+  facts?: (string | false | null | undefined)[];
+  /** Under the facts. */
+  children?: ReactNode;
+  /** At the right, such as a pill. A row that can be pressed has a chevron by default. */
+  end?: ReactNode;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+  onPress?(): unknown;
+}
+
+/** One line of a list or of a card. */
+export function Row({
+  icon,
+  tone,
+  caption,
+  title,
+  facts = [],
+  children,
+  end,
+  checked,
+  onPress,
+}: RowProps): ReactNode {
+  const line = facts.filter(Boolean).join(" · ");
+  const isCheckbox = checked !== undefined;
+  const content = (
+    <>
+      {isCheckbox ? (
+        <Icon name={checked ? "checkbox" : "square-outline"} size={28} color={palette.teal} />
+      ) : (
+        <IconSquare name={icon} tone={tone} />
+      )}
+      <View style={styles.words}>
+        {!!caption && <Text style={font.tag}>{caption}</Text>}
+        {typeof title === "string" ? <Text style={font.strong}>{title}</Text> : title}
+        {!!line && (
+          <Text style={font.fact} numberOfLines={2}>
+            {line}
+          </Text>
+        )}
+        {children}
+      </View>
+      {end ??
+        (onPress && !isCheckbox && <Icon name="chevron-forward-outline" color={palette.hint} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role={isCheckbox ? "checkbox" : "button"}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: target.glove,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corner.lg,
+  },
+  pressed: { backgroundColor: palette.muted },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,102 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, StyleSheet, Text, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { column, font, palette, space } from "../../constants/tokens";
+import { goBack } from "../lib/navigation";
+import { IconButton } from "./Button";
+import { Notice } from "./Notice";
+import { OfflineBanner } from "./OfflineBanner";
+
+interface ScreenProps {
+  title: string;
+  /** Makes this a tab's own screen: a large title over this line, and no way back. */
+  subtitle?: string;
+  onBack?(): void;
+  /** Icon buttons at the right of the title. */
+  tools?: ReactNode;
+  /** The main action, which stays under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** Why the main action failed. */
+  fault?: string;
+  /** "list" is for content that scrolls by itself. "still" holds the page while someone signs. */
+  body?: "scroll" | "still" | "list";
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  onBack = goBack,
+  tools,
+  footer,
+  fault,
+  body = "scroll",
+  children,
+}: ScreenProps): ReactNode {
+  const isTab = subtitle !== undefined;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView edges={["top"]} style={!isTab && styles.bar}>
+        <View style={[styles.titleRow, isTab && styles.largeTitleRow]}>
+          {!isTab && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
+          <View style={styles.fill}>
+            <Text
+              role="heading"
+              aria-level={1}
+              numberOfLines={2}
+              style={isTab ? font.title : font.heading}
+            >
+              {title}
+            </Text>
+            {isTab && (
+              <Text style={font.line} numberOfLines={2}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
+          {tools}
+        </View>
+      </SafeAreaView>
+      <OfflineBanner />
+      <SafeAreaView role="main" edges={isTab || footer ? [] : ["bottom"]} style={styles.fill}>
+        {body === "list" ? (
+          <View style={[styles.fill, column]}>{children}</View>
+        ) : (
+          <ScrollView
+            scrollEnabled={body === "scroll"}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </SafeAreaView>
+      {!!footer && (
+        <SafeAreaView edges={isTab ? [] : ["bottom"]} style={styles.footer}>
+          <View style={styles.actions}>
+            {!!fault && <Notice tone="bad" message={fault} />}
+            {footer}
+          </View>
+        </SafeAreaView>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.rule },
+  titleRow: {
+    ...column,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    padding: space.xs,
+  },
+  largeTitleRow: { paddingLeft: space.lg, paddingTop: space.lg },
+  content: { ...column, padding: space.lg, gap: space.lg },
+  footer: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.rule },
+  actions: { ...column, paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+});

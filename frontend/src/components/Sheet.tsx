@@ -1,0 +1,101 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect } from "react";
+import { BackHandler, StyleSheet, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { column, corner, font, palette, space } from "../../constants/tokens";
+import { IconButton } from "./Button";
+
+const HEIGHTS = ["92%"];
+
+function Scrim(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.scrim]}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function Grip(): ReactNode {
+  return (
+    <View style={styles.top}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onOpened?(): void;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Rises over a screen while it is rendered. Put it after that screen, not inside it. */
+export function Sheet({ title, onOpened, onClose, children }: SheetProps): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (process.env.EXPO_OS !== "android") return;
+    return BackHandler.addEventListener("hardwareBackPress", () => (onClose(), true)).remove;
+  }, [onClose]);
+
+  return (
+    <BottomSheet
+      snapPoints={HEIGHTS}
+      topInset={top}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Scrim}
+      backgroundComponent={null}
+      handleComponent={Grip}
+      onChange={(index) => index === 0 && onOpened?.()}
+      onClose={onClose}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.sheet, { paddingBottom: bottom }]}
+      >
+        <View style={styles.heading}>
+          <Text role="heading" aria-level={2} style={[font.heading, styles.title]}>
+            {title}
+          </Text>
+          <IconButton icon="close-outline" label="Close" onPress={onClose} />
+        </View>
+        {children}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: palette.scrim },
+  top: {
+    ...column,
+    alignItems: "center",
+    paddingTop: space.md,
+    borderTopLeftRadius: corner.xl,
+    borderTopRightRadius: corner.xl,
+    backgroundColor: palette.page,
+  },
+  grip: { width: 36, height: 4, borderRadius: corner.pill, backgroundColor: palette.hint },
+  sheet: { ...column, flex: 1, backgroundColor: palette.page },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,108 @@
+import {
+  countOf,
+  MODULE_NAMES,
+  moduleSchema,
+  type Profile,
+  ROLE_NAMES,
+  workModules,
+} from "@handtrail/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, Text } from "react-native";
+import { font, space } from "../../../constants/tokens";
+import { useTask } from "../../hooks/useTask";
+import { countSaves } from "../../services/outboxItem";
+import { usePrompts } from "../../store/prompts";
+import { useSession } from "../../store/session";
+import { useWorkView } from "../../store/shift";
+import { Button } from "../Button";
+import { Card, Section } from "../Card";
+import { Notice } from "../Notice";
+import { Pill } from "../Pill";
+import { Row } from "../Row";
+import { Screen } from "../Screen";
+import { Initials } from "./Initials";
+
+function whyNoTabs({ user, company }: Profile): string {
+  if (company.modules.length === 0) return "Your company has no mobile modules enabled";
+  const own = workModules({ role: user.role, subscribed: moduleSchema.options }).map(
+    (module) => MODULE_NAMES[module],
+  );
+  return `Your role works in ${own.join(", ")}, which is not enabled for your company. Ask an admin.`;
+}
+
+export function SettingsHome(): ReactNode {
+  const session = useSession();
+  const { ask } = usePrompts();
+  const { profile, items } = useWorkView();
+  const { user, company, sites, modules } = profile;
+  const pending = countSaves(items.filter((item) => !item.parked));
+
+  const signOut = useTask(async () => {
+    const message = `${countOf(pending, "change is", "changes are")} not sent yet. This phone keeps unsent work until you sign in on it again.`;
+    if (
+      pending === 0 ||
+      (await ask({ title: "Sign out with work waiting?", message, confirm: "Sign out" }))
+    )
+      await session.signOut();
+  });
+
+  return (
+    <Screen title="Settings" subtitle="Your account and this phone">
+      {modules.length === 0 && <Notice tone="warning" message={whyNoTabs(profile)} />}
+      <Card style={styles.identity}>
+        <Initials name={user.name} size={72} />
+        <Text style={[font.figure, styles.centred]}>{user.name}</Text>
+        <Text style={[font.line, styles.centred]}>{user.email ?? user.phone}</Text>
+        <Pill label={ROLE_NAMES[user.role]} tone="brand" />
+      </Card>
+      <Section title="This phone">
+        <Card flush>
+          <Row icon="sync-outline" caption="Sync" title={`${pending} pending`} />
+        </Card>
+      </Section>
+      {user.role === "admin" && (
+        <Section title="Manage">
+          <Card flush>
+            <Row
+              icon="people-outline"
+              title="Employees"
+              onPress={() => router.navigate("/manage/employees")}
+            />
+            <Row
+              icon="location-outline"
+              title="Storage locations"
+              onPress={() => router.navigate("/manage/locations")}
+            />
+          </Card>
+        </Section>
+      )}
+      <Section title="Company">
+        <Card flush>
+          <Row icon="business-outline" caption="Company" title={company.name} />
+          <Row
+            icon="navigate-outline"
+            caption="Your site"
+            title={sites.find(({ id }) => id === user.siteId)?.name}
+          />
+          <Row
+            icon="apps-outline"
+            caption="Modules"
+            title={company.modules.map((module) => MODULE_NAMES[module]).join(", ") || "None"}
+          />
+          <Row
+            icon="time-outline"
+            caption="Time zone"
+            title={company.timezone.replaceAll("_", " ")}
+          />
+        </Card>
+      </Section>
+      <Button look="outline" icon="log-out-outline" label="Sign out" onPress={signOut.run} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: "center", gap: space.sm },
+  centred: { textAlign: "center", maxWidth: "100%" },
+});

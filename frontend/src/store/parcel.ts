@@ -1,0 +1,59 @@
+import { type Parcel, type ParcelDetail, type ParcelEvent } from "@handtrail/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
+import { useShift, useWorkView } from "./shift";
+
+export interface ParcelStory {
+  parcel: Parcel | undefined;
+  /** Oldest first: the server's, then those still on this phone. */
+  events: ParcelEvent[];
+  loading: boolean;
+  /** Why the server's part is missing or behind. */
+  error: Error | null;
+  reload(): void;
+}
+
+/** A parcel with its history. One that the phone did not hold joins its working set, to be acted on. */
+export function useParcelStory(id: string): ParcelStory {
+  const { backend, workingSet } = useShift();
+  const view = useWorkView();
+  const parcel = view.parcel(id);
+  const held = view.holdings.ledger.packages.get(parcel?.id ?? id);
+  const unsent = !!parcel && !held;
+
+  const { data, error, isLoading, refetch } = useQuery({
+    queryKey: ["/packages", id],
+    async queryFn(): Promise<ParcelDetail> {
+      const detail = await backend.parcel(id);
+      const { events, photos, ...record } = detail;
+      await workingSet.absorb({
+        packages: [record],
+        aliases: record.id === id ? [] : [{ id, recordId: record.id }],
+      });
+      return detail;
+    },
+    enabled: !unsent,
+  });
+
+  const behindBy = data && held ? held.eventCount - data.eventCount : 0;
+  useEffect(() => {
+    if (behindBy > 0) void refetch();
+  }, [behindBy, held?.eventCount, refetch]);
+
+  const events = useMemo(() => {
+    const recorded = data?.events ?? [];
+    const known = new Set(recorded.map(({ actionId }) => actionId));
+    return [
+      ...recorded,
+      ...view.pendingEvents(parcel?.id ?? id).filter(({ actionId }) => !known.has(actionId)),
+    ];
+  }, [data, view, parcel?.id, id]);
+
+  return {
+    parcel: parcel ?? data,
+    events,
+    loading: isLoading,
+    error: !data || behindBy > 0 ? error : null,
+    reload: () => void refetch(),
+  };
+}
