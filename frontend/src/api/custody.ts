@@ -1,0 +1,37 @@
+import {
+  type ErasableKind,
+  type ErasurePlan,
+  erasurePlanSchema,
+  type ErasureTally,
+  erasureTallySchema,
+  MINUTE,
+  type Sealing,
+  sealingSchema,
+} from "@handtrail/domain";
+import type { Endpoint } from "./backend";
+
+/** The last seal, the public key, and whether sealing is in good order. */
+export const sealingCall: Endpoint<Sealing> = { path: "/custody/seal", reply: sealingSchema };
+
+export function custodyFileUrl(parcelId: string, ending: "pdf" | "json"): string {
+  return `/api/packages/${parcelId}/custody${ending === "pdf" ? "/report" : ""}`;
+}
+
+/** A customer is named by one of their orders. */
+function erasurePath(kind: ErasableKind, id: string): string {
+  return `/${kind === "customer" ? "orders" : "employees"}/${id}/erasure`;
+}
+
+export const erasureCalls = {
+  plan: (kind: ErasableKind, id: string): Endpoint<ErasurePlan> => ({
+    path: erasurePath(kind, id),
+    reply: erasurePlanSchema,
+  }),
+  erase: (kind: ErasableKind, id: string, except: string[]): Endpoint<ErasureTally> => ({
+    method: "POST",
+    path: erasurePath(kind, id),
+    body: { except },
+    patience: 2 * MINUTE,
+    reply: erasureTallySchema,
+  }),
+};
