@@ -1,4 +1,10 @@
-import { type Actor, found, Refusal, requireAdmin, type Sender } from "@handtrail/domain";
+import {
+  type Actor,
+  found,
+  requireAdmin,
+  requireDeactivated,
+  type Sender,
+} from "@handtrail/domain";
 import { type Caller, findCaller } from "../auth/caller";
 import type { Context } from "../context";
 
@@ -19,13 +25,7 @@ export function actorOf(
 async function handingIn(context: Context, admin: Caller, userId: string): Promise<Actor> {
   requireAdmin(admin);
   const author = found(await findCaller(context.db, admin.company.id, userId), "user");
-  if (author.user.active) {
-    throw new Refusal(
-      403,
-      "user_active",
-      `${author.user.name} is still active, and must sign in to send this work.`,
-    );
-  }
+  requireDeactivated(author.user);
   return { ...actorOf(context, author), handedInBy: admin.user };
 }
 

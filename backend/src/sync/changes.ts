@@ -79,9 +79,17 @@ export async function changesSince(
     : readCursor(positionSchema, text);
   position.until ??= snapshot;
 
-  const page = { packages: [], orders: [], masters: [], employees: [], locations: [] };
+  const now = clock();
+  const page = {
+    packages: [],
+    orders: [],
+    masters: [],
+    employees: [],
+    locations: [],
+    asOf: now.toISOString(),
+  };
   const removed: string[] = [];
-  const recent = new Date(clock().getTime() - RECENT);
+  const recent = new Date(now.getTime() - RECENT);
   let room = PAGE_ROWS;
   for (const feed of feedsFor(caller).slice(position.feed)) {
     const rows: object[] = page[feed.table];

@@ -4,6 +4,7 @@ import type { Context } from "../context";
 import { isOutage } from "../db/faults";
 import { SERVER_FAULT } from "../http/errors";
 import { outboxActor } from "./actor";
+import { closeConflicts } from "./conflicts";
 import { applyBatch, writing } from "./writePath";
 
 /** Takes in a batch from a phone's outbox. */
@@ -13,11 +14,13 @@ export async function receiveBatch(
   request: SyncRequest,
 ): Promise<SyncReply> {
   const actor = await outboxActor(context, caller, request);
-  const batch = request.actions.map(admitAction);
+  const { actions, settled } = request;
+  if (settled) await closeConflicts(context.db, caller, settled);
 
-  async function attempt(part: typeof batch): Promise<SyncReply | undefined> {
+  async function attempt(part: typeof actions): Promise<SyncReply | undefined> {
     try {
-      return await writing(context.db, (tx) => applyBatch(tx, caller, actor, part));
+      const batch = part.map(admitAction);
+      return await writing(context.db, (tx) => applyBatch(tx, caller, actor, batch));
     } catch (error) {
       // An outage is no action's fault, and must not count towards parking one.
       if (isOutage(error)) throw error;
@@ -26,12 +29,12 @@ export async function receiveBatch(
     }
   }
 
-  const whole = await attempt(batch);
+  const whole = await attempt(actions);
   if (whole) return whole;
 
   // One at a time, to find the action at fault and to keep those before it.
   const merged: SyncReply = { outcomes: [], packages: [], orders: [], masters: [] };
-  for (const entry of batch) {
+  for (const entry of actions) {
     const reply = await attempt([entry]);
     if (!reply)
       return {

@@ -1,7 +1,16 @@
-import { changesSchema, syncReplySchema, syncRequestSchema, textField } from "@handtrail/domain";
+import {
+  changesSchema,
+  conflictQuerySchema,
+  openConflictSchema,
+  pageOf,
+  syncReplySchema,
+  syncRequestSchema,
+  textField,
+} from "@handtrail/domain";
 import { z } from "zod";
 import { route } from "../http/route";
 import { changesSince } from "./changes";
+import { dismissConflict, listConflicts } from "./conflicts";
 import { receiveBatch } from "./outboxes";
 
 export const syncRoutes = [
@@ -22,5 +31,21 @@ export const syncRoutes = [
     query: z.object({ cursor: textField(8000).optional() }),
     reply: changesSchema,
     handle: ({ context, caller, query }) => changesSince(context, caller, query.cursor),
+  }),
+  route({
+    method: "get",
+    path: "/conflicts",
+    summary: "Conflicts that nobody has dismissed or applied again, newest first",
+    access: "admin",
+    query: conflictQuerySchema,
+    reply: pageOf(openConflictSchema),
+    handle: ({ context, caller, query }) => listConflicts(context.db, caller.company.id, query),
+  }),
+  route({
+    method: "post",
+    path: "/conflicts/:id/dismiss",
+    summary: "Dismiss a conflict. Its event stays in the history",
+    access: "admin",
+    handle: ({ context, caller, id }) => dismissConflict(context, caller, id),
   }),
 ];

@@ -1,4 +1,6 @@
 import type { Clearance, Module, Role } from "../company/access";
+import type { User } from "../company/records";
+import { Refusal } from "../refusal";
 import { DAY, MINUTE } from "../time";
 
 /** Who sends a batch of actions, and when. */
@@ -24,6 +26,16 @@ export function clearanceUnder(
   revision: number,
 ): Clearance {
   return { role, subscribed: [...subscribed, ...(subscribedAt?.(revision) ?? [])] };
+}
+
+/** An admin hands in only the work of someone who can no longer sign in to send it. */
+export function requireDeactivated({ name, active }: User): void {
+  if (active)
+    throw new Refusal(
+      403,
+      "user_active",
+      `${name} is still active, and must sign in to send this work.`,
+    );
 }
 
 const CLOCK_TOLERANCE = 5 * MINUTE;

@@ -1,2 +1,3 @@
 export * from "./batch";
+export * from "./conflict";
 export * from "./wire";

@@ -26,6 +26,8 @@ export const syncRequestSchema = senderSchema.extend({
   actions: z
     .array(z.looseObject({ id: idField }))
     .max(LIMITS.batchActions, `A batch holds at most ${LIMITS.batchActions} actions.`),
+  /** Lost actions that a person has dismissed or applied again. Their conflicts are closed. */
+  settled: z.array(idField).max(LIMITS.batchActions).optional(),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
@@ -61,5 +63,7 @@ export const changesSchema = recordsSchema.extend({
   reset: z.boolean(),
   more: z.boolean(),
   cursor: z.string(),
+  /** The server's time, by which a phone tells what is no longer recent. Its own may be wrong. */
+  asOf: z.string(),
 });
 export type Changes = z.infer<typeof changesSchema>;

@@ -11,4 +11,8 @@ export const thisDevice: Device = {
   vault,
   newId: randomUUID,
   now: () => Date.now(),
+  later(delay, work) {
+    const timer = setTimeout(work, delay);
+    return () => clearTimeout(timer);
+  },
 };

@@ -36,4 +36,6 @@ export interface Device {
   vault: Vault;
   newId(): string;
   now(): number;
+  /** Runs work after some milliseconds. Returns how to call it off. */
+  later(delay: number, work: () => void): () => void;
 }

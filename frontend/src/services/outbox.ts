@@ -4,7 +4,7 @@ import { Observable } from "./observable";
 import { imageKindOf, type OutboxItem, outboxItemSchema } from "./outboxItem";
 import { readStored } from "./stored";
 
-export const outboxPrefix = (server: string): string => `outbox|${server}|`;
+const KEY = /^outbox\|(.+)\|([^|]+)\|[^|]+$/;
 
 /** One user's unsent and parked actions for one server: a key for each, and a file for each image. */
 export class Outbox {
@@ -15,11 +15,23 @@ export class Outbox {
 
   constructor(
     private readonly device: Device,
-    server: string,
-    userId: string,
+    readonly server: string,
+    readonly userId: string,
   ) {
-    this.prefix = `${outboxPrefix(server)}${userId}|`;
+    this.prefix = `outbox|${server}|${userId}|`;
     this.images = device.folder(`images-${userId}`);
+  }
+
+  /** Every user's outbox that holds something, loaded. */
+  static async allOn(device: Device): Promise<Outbox[]> {
+    const outboxes = new Map<string, Outbox>();
+    for (const key of await device.keyValues.getAllKeys()) {
+      const [, server, userId] = KEY.exec(key) ?? [];
+      if (server && userId && !outboxes.has(server + userId))
+        outboxes.set(server + userId, new Outbox(device, server, userId));
+    }
+    for (const outbox of outboxes.values()) await outbox.load();
+    return [...outboxes.values()];
   }
 
   async load(): Promise<void> {
