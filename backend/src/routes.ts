@@ -1,6 +1,7 @@
 import { authRoutes } from "./auth/routes";
 import { directoryRoutes } from "./directory/routes";
 import { healthRoutes } from "./http/health";
+import { openApiRoute } from "./http/openApi";
 import type { Route } from "./http/route";
 import { masterRoutes } from "./masters/routes";
 import { mediaRoutes } from "./media/routes";
@@ -12,8 +13,7 @@ import { custodyRoutes } from "./custody/routes";
 import { setupRoutes } from "./setup/routes";
 import { syncRoutes } from "./sync/routes";
 
-/** Every call under /api, apart from the hosted sign-in page. */
-export const ROUTES: Route[] = [
+const CALLS = [
   ...healthRoutes,
   ...authRoutes,
   ...parcelRoutes,
@@ -27,3 +27,6 @@ export const ROUTES: Route[] = [
   ...reportRoutes,
   ...companyRoutes,
 ];
+
+/** Every call under /api, apart from the hosted sign-in page. */
+export const ROUTES: Route[] = [...CALLS, openApiRoute(CALLS)];

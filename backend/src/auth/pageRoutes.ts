@@ -3,8 +3,12 @@ import express, { type ErrorRequestHandler, type Response, Router } from "expres
 import { z } from "zod";
 import type { Context } from "../context";
 import { problemOf } from "../http/errors";
+import { Allowance } from "../http/rateLimit";
 import { codePage, faultPage, loginPage } from "./pages";
 import { grantFor, requestCode } from "./signIn";
+
+// Far above a hospital's change of shift. It only bounds what one address can make us store.
+const fromOneAddress = new Allowance("sign-ins from this network", 10_000, 15);
 
 const typedSchema = z.object({
   login: z.string().max(300).catch(""),
@@ -43,7 +47,10 @@ export function signInPages(context: Context, returnAddresses: string[]): Router
       );
     return data;
   }
-  const readForm = express.urlencoded({ limit: "8kb" });
+  const readForm = Router().use(express.urlencoded({ limit: "8kb" }), async (request, _, next) => {
+    await fromOneAddress.spend(context.db, request.ip?.slice(0, 64) ?? "");
+    next();
+  });
 
   return Router()
     .get("/signin", (request, response) => {

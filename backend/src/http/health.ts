@@ -2,6 +2,7 @@ import { z } from "zod";
 import { openRoute } from "./route";
 
 const reply = z.object({ status: z.literal("ok") });
+const OK = { status: "ok" };
 
 export const healthRoutes = [
   openRoute({
@@ -9,6 +10,13 @@ export const healthRoutes = [
     path: "/health",
     summary: "Whether the process answers",
     reply,
-    handle: () => ({ status: "ok" }),
+    handle: () => OK,
+  }),
+  openRoute({
+    method: "get",
+    path: "/ready",
+    summary: "Whether the process can reach its database",
+    reply,
+    handle: ({ context }) => context.db.rows("SELECT").then(() => OK),
   }),
 ];

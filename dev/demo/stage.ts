@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+import {
+  type ActionType,
+  found,
+  gs1CheckDigit,
+  HOUR,
+  type ImageKind,
+  MINUTE,
+  parsePayload,
+  readScan,
+} from "@handtrail/domain";
+import type { Caller } from "../../backend/src/auth/caller";
+import type { Context } from "../../backend/src/context";
+import { addImage } from "../../backend/src/media/images";
+import { perform, writing } from "../../backend/src/sync/writePath";
+import { cartonPhoto, scribble } from "./pictures";
+
+/** Plays past work through the product's own services, on a clock that it sets. */
+export class Stage {
+  readonly context: Context;
+  private time = Date.now();
+  private serial = 4_172_658;
+  private readonly versions = new Map<string, number>();
+
+  constructor(real: Context) {
+    this.context = { ...real, clock: () => new Date(Math.min(this.time, Date.now())) };
+  }
+
+  rewind(hours: number): void {
+    this.time = Date.now() - hours * HOUR;
+  }
+
+  wait(minutes: number): void {
+    this.time += minutes * MINUTE;
+  }
+
+  /** Does an action, on a new record unless one is named. Gives the record's id. */
+  async act(
+    caller: Caller,
+    type: ActionType,
+    values: object = {},
+    recordId: string = randomUUID(),
+  ): Promise<string> {
+    const deed = {
+      type,
+      recordId,
+      version: this.versions.get(recordId),
+      payload: parsePayload(type, values),
+    };
+    const { packages, orders } = await writing(this.context.db, (tx) =>
+      perform(this.context, tx, caller, deed),
+    );
+    for (const { id, version } of [...packages, ...orders]) this.versions.set(id, version);
+    return recordId;
+  }
+
+  async picture(caller: Caller, packageId: string, kind: ImageKind): Promise<string> {
+    const bytes = await (kind === "photo" ? cartonPhoto() : scribble(this.serial));
+    return (await addImage(this.context, caller, packageId, randomUUID(), bytes, { kind })).url;
+  }
+
+  /** A new number, valid for one of several carriers. */
+  trackingNo(): string {
+    const serial = (this.serial += 7919);
+    const usps = `94001118992231${serial}`;
+    const guesses = (shape: (check: number) => string): string[] =>
+      Array.from({ length: 10 }, (_, check) => shape(check));
+    const forms = [
+      guesses((check) => `1Z7Q4W2X03${serial}${check}`),
+      guesses((check) => `VB6${serial}${check}GB`),
+      [`JD01460000739${serial}`],
+      [`TBA38401${serial}`],
+      [usps + gs1CheckDigit(usps)],
+    ];
+    return found(
+      nth(forms, serial).find((number) => "trackingNo" in readScan(number)),
+      "check digit",
+    );
+  }
+}
+
+/** Goes round a list. */
+export function nth<T>(list: readonly T[], index: number): T {
+  return found(list[index % list.length], "item");
+}
