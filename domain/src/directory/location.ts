@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { idField, lineField } from "../fields";
+import { bareScan } from "../scan/readScan";
 
 export const sizeSchema = z.enum(["S", "M", "L"]);
 export type Size = z.infer<typeof sizeSchema>;
@@ -42,14 +43,23 @@ export function binName({
 
 // The colon keeps a bin's barcode from ever being taken for a tracking number.
 const BIN_CODE_PREFIX = "BIN:";
+// Code 128 packs two digits into a symbol, so fourteen fit a shelf label where a whole id would not.
+const BIN_CODE_DIGITS = 14;
+const BIN_CODE_MODULUS = BigInt("99999999999973");
 
-/** What a bin's barcode holds. It names the id, so that a printed sheet outlives a renaming. */
+/** What a bin's barcode holds. It comes from the id, so that a printed label outlives a renaming. */
 export function binCode(locationId: string): string {
-  return BIN_CODE_PREFIX + locationId.toUpperCase();
+  const digits = BigInt(`0x${locationId.replaceAll("-", "")}`) % BIN_CODE_MODULUS;
+  return BIN_CODE_PREFIX + String(digits).padStart(BIN_CODE_DIGITS, "0");
 }
 
-/** The location id in a bare scan, or null if it is not a bin's barcode. */
-export function readBinCode(payload: string): string | null {
-  if (!payload.toUpperCase().startsWith(BIN_CODE_PREFIX)) return null;
-  return idField.safeParse(payload.slice(BIN_CODE_PREFIX.length)).data ?? null;
+export function isBinCode(raw: string): boolean {
+  return bareScan(raw).toUpperCase().startsWith(BIN_CODE_PREFIX);
+}
+
+/** The one of some bins whose barcode was scanned. */
+export function readBinCode(raw: string, bins: StorageLocation[]): StorageLocation | undefined {
+  if (!isBinCode(raw)) return undefined;
+  const code = bareScan(raw).toUpperCase();
+  return bins.find(({ id }) => binCode(id) === code);
 }
