@@ -7,6 +7,7 @@ import { securityHeaders } from "./http/headers";
 import { requestLog } from "./http/requestLog";
 import { apiRouter } from "./http/router";
 import { webApp } from "./http/webApp";
+import { pickupPage } from "./orders/pickupPage";
 import { ROUTES } from "./routes";
 
 /** Where the app is, apart from phones. */
@@ -39,6 +40,7 @@ export function buildApp(
   if (origins) app.use(cors({ origin: origins, maxAge: 600 }));
   app.use("/api/auth", signInPages(context, returnAddresses));
   app.use("/api", apiRouter(context, ROUTES));
+  app.use(pickupPage(context));
   if (webRoot) app.use(webApp(webRoot));
   app.use(answerErrors);
   return app;

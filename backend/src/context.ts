@@ -3,7 +3,7 @@ import { type Database, openDatabase } from "./db/database";
 import { createLog } from "./log";
 import { diskStore, type MediaStore } from "./media/mediaStore";
 import { type Mailer, smtpMailer } from "./messaging/mailer";
-import type { Texter } from "./messaging/texter";
+import { gatewayTexter, type Texter } from "./messaging/texter";
 import { type CodeGenerator, Keyring, randomSixDigits } from "./secrets";
 import type { Settings } from "./settings";
 
@@ -31,6 +31,6 @@ export function realContext(settings: Settings): Context {
     sixDigits: randomSixDigits,
     media: diskStore(settings.MEDIA_DIR),
     mailer: smtpMailer(settings),
-    texter: null,
+    texter: gatewayTexter(settings),
   };
 }

@@ -3,6 +3,32 @@ import { z } from "zod";
 
 const required = (example: string): string => `is missing or not valid. Example: ${example}`;
 
+const fieldList = (example: string): z.ZodOptional<z.ZodString> =>
+  z.string(required(example)).includes("=").optional();
+
+const gatewaySettings = {
+  SMS_URL: z
+    .url({ protocol: /^https?$/, abort: true, error: required("https://sms.example.com/send") })
+    .refine(
+      (url) => !new URL(url).username && !new URL(url).password,
+      "must have no user or password before the host. Put them in SMS_AUTH_HEADER.",
+    )
+    .optional(),
+  SMS_FROM: z.string().default("Handtrail"),
+  SMS_AUTH_HEADER: z
+    .string(required("Authorization: Bearer secret"))
+    .regex(/^[\w-]+:[ -~]+$/)
+    .transform((line) => ({ [line.replace(/:.*/, "")]: line.replace(/^.*?:/, "").trim() }))
+    .optional(),
+  SMS_ENCODING: z.enum(["json", "form", "query"], "must be json, form or query.").default("json"),
+  SMS_TO_FIELD: z.string().default("to"),
+  SMS_FROM_FIELD: z.string().default("from"),
+  SMS_TEXT_FIELD: z.string().default("text"),
+  SMS_EXTRA_FIELDS: fieldList("account=shop&route=2"),
+  SMS_UNICODE_FIELDS: fieldList("coding=2"),
+  SMS_TIMEOUT_SECONDS: z.coerce.number("must be from 1 to 30.").int().min(1).max(30).default(10),
+};
+
 export const settingsSchema = z.object({
   DATABASE_URL: z
     .string(required("postgresql://handtrail:secret@localhost/handtrail"))
@@ -26,6 +52,7 @@ export const settingsSchema = z.object({
     error: required("smtps://user:password@mail.example.com"),
   }),
   MAIL_FROM: z.string(required("Handtrail <parcels@example.com>")).includes("@"),
+  ...gatewaySettings,
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"], required("info")).default("info"),
 });

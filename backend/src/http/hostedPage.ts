@@ -20,6 +20,11 @@ input[aria-invalid="true"] { border-color: ${tones.bad.text}; }
 button { margin-top: 16px; padding: 14px; border: 0; background: ${palette.teal}; color: ${palette.card}; font-weight: 700; cursor: pointer; }
 button:active { transform: scale(0.96); }
 a { display: block; margin-top: 8px; padding: 14px; color: ${palette.teal}; font-weight: 700; text-align: center; text-decoration: none; }
+img { display: block; max-width: 100%; height: auto; margin: -16px auto 0; image-rendering: pixelated; }
+dl { margin: 0; padding: 4px 16px 16px; border-radius: 16px; background: ${palette.muted}; }
+dt { margin-top: 12px; color: ${palette.secondary}; font-size: 12px; font-weight: 700; }
+dd { margin: 0; }
+dt + dd { font-weight: 700; }
 [role="alert"] { margin: 4px 0 0; color: ${tones.bad.text}; font-size: 13px; font-weight: 600; }
 </style>`);
 

@@ -1,3 +1,4 @@
 import type { Job } from "../jobs/queue";
+import { dispatchJob } from "./dispatch";
 
-export const orderJobs: Job[] = [];
+export const orderJobs: Job[] = [dispatchJob];

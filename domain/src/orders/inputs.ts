@@ -1,12 +1,22 @@
 import { z } from "zod";
-import { sizeSchema } from "../directory/location";
+import { readBinCode, sizeSchema } from "../directory/location";
 import { emailField, idField, lineField, nameField, optionalField, reasonField } from "../fields";
 import { LIMITS } from "../limits";
 import { labelShape, readLabel } from "../packages/inputs";
 import { typedPhoneField } from "../phone";
-import { channelSchema } from "./order";
+import { bareScan } from "../scan/readScan";
+import { channelSchema } from "./notices";
+import { readPickupCode } from "./pickup";
 
-export const orderNoField = lineField(40).toUpperCase().min(1, "Scan or type the order number.");
+const NEEDS_NUMBER = "Scan or type the order number.";
+
+/** Shops number their orders as they like, so none of the rules for tracking numbers apply. */
+export const orderNoField = z
+  .string(NEEDS_NUMBER)
+  .overwrite(bareScan)
+  .refine((scan) => !readPickupCode(scan), "That is a customer's pickup code. Use it under Pickup.")
+  .refine((scan) => !readBinCode(scan), "That is a bin's barcode. Scan the order number.")
+  .pipe(lineField(40).toUpperCase().min(1, NEEDS_NUMBER));
 
 const customer = z.object({
   customerName: nameField,

@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { idField, searchQuerySchema } from "../fields";
 import { parcelEventSchema } from "../packages/event";
-import { parcelSchema } from "../packages/parcel";
+import { parcelSchema, STATUS_NAMES } from "../packages/parcel";
+import { refuse } from "../refusal";
+import { DAY } from "../time";
+import { notificationSchema } from "./notices";
 
 export const PICKUP_DAYS = 14;
 export const PICKUP_ATTEMPTS = 5;
@@ -37,27 +40,15 @@ export const orderSchema = z
   .meta({ id: "Order" });
 export type Order = z.infer<typeof orderSchema>;
 
-export const channelSchema = z.enum(["email", "sms"]);
-export type Channel = z.infer<typeof channelSchema>;
+export const orderWithParcelsSchema = orderSchema.extend({ packages: z.array(parcelSchema) });
+export type OrderWithParcels = z.infer<typeof orderWithParcelsSchema>;
 
-export const notificationSchema = z
-  .object({
-    id: z.string(),
-    orderId: z.string(),
-    channel: channelSchema,
-    kind: z.enum(["pickup", "reminder"]),
-    status: z.enum(["queued", "sent", "failed"]),
-    reason: z.string().nullable(),
-    at: z.string(),
-  })
-  .meta({ id: "Notification" });
-export type CustomerNotification = z.infer<typeof notificationSchema>;
-
-export const orderDetailSchema = orderSchema.extend({
-  packages: z.array(parcelSchema),
-  events: z.array(parcelEventSchema),
+export const notifiedOrderSchema = orderWithParcelsSchema.extend({
   notifications: z.array(notificationSchema),
 });
+export type NotifiedOrder = z.infer<typeof notifiedOrderSchema>;
+
+export const orderDetailSchema = notifiedOrderSchema.extend({ events: z.array(parcelEventSchema) });
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
 
 export const orderQuerySchema = searchQuerySchema.extend({
@@ -72,4 +63,14 @@ export function isLocked(order: Order): boolean {
 
 export function isOverdue(order: Order, now: number): boolean {
   return order.pinExpiresAt !== null && Date.parse(order.pinExpiresAt) <= now;
+}
+
+/** When codes that are sent at some time expire. */
+export function pickupDeadline(sentAt: string): string {
+  return new Date(Date.parse(sentAt) + PICKUP_DAYS * DAY).toISOString();
+}
+
+export function requireOpenOrder(order: Order): void {
+  if (order.finishedAt)
+    refuse("order_closed", `This order was already ${STATUS_NAMES[order.status].toLowerCase()}.`);
 }

@@ -9,8 +9,7 @@ import { parcelOnLabel, takeIn } from "../packages/intake";
 import { type Parcel, STATUS_NAMES } from "../packages/parcel";
 import { requirePhone } from "../phone";
 import { found, refuse } from "../refusal";
-import { DAY } from "../time";
-import { isLocked, type Order, PICKUP_DAYS } from "./order";
+import { isLocked, type Order, pickupDeadline, requireOpenOrder } from "./order";
 
 const NO_CODES = { noticeId: null, pinExpiresAt: null, failedAttempts: 0 };
 
@@ -27,11 +26,6 @@ export function parcelsOfOrder(ledger: LedgerView, orderId: string): Parcel[] {
   return ledger.packages
     .where("orderId", orderId)
     .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
-}
-
-export function requireOpenOrder(order: Order): void {
-  if (order.finishedAt)
-    refuse("order_closed", `This order was already ${STATUS_NAMES[order.status].toLowerCase()}.`);
 }
 
 function orderInHand(step: Step): Order {
@@ -274,7 +268,7 @@ export const orderRules = {
     ifCurrent(step, "returned", telling, (order) => finish(step, order, "returned", telling)),
 
   "order.notified": (step, { noticeId, channels }) => {
-    const pinExpiresAt = new Date(Date.parse(step.at) + PICKUP_DAYS * DAY).toISOString();
+    const pinExpiresAt = pickupDeadline(step.at);
     const change = { status: "notified", noticeId, pinExpiresAt, failedAttempts: 0 } as const;
     return advance(step, openOrderInHand(step), change, "notified", { facts: { channels } });
   },
