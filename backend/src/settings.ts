@@ -47,6 +47,8 @@ export const settingsSchema = z.object({
     .string("must be 32 or more random characters. Make one: openssl rand -base64 32")
     .min(32),
   MEDIA_DIR: z.string(required("/var/lib/handtrail/media")),
+  /** Where the latest seals are kept. By default, "seals" in MEDIA_DIR. */
+  SEAL_DIR: z.string().optional(),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: required("smtps://user:password@mail.example.com"),

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { readBinCode, sizeSchema } from "../directory/location";
+import { isBinCode, sizeSchema } from "../directory/location";
 import { emailField, idField, lineField, nameField, optionalField, reasonField } from "../fields";
 import { LIMITS } from "../limits";
 import { labelShape, readLabel } from "../packages/inputs";
@@ -15,7 +15,7 @@ export const orderNoField = z
   .string(NEEDS_NUMBER)
   .overwrite(bareScan)
   .refine((scan) => !readPickupCode(scan), "That is a customer's pickup code. Use it under Pickup.")
-  .refine((scan) => !readBinCode(scan), "That is a bin's barcode. Scan the order number.")
+  .refine((scan) => !isBinCode(scan), "That is a bin's barcode. Scan the order number.")
   .pipe(lineField(40).toUpperCase().min(1, NEEDS_NUMBER));
 
 const customer = z.object({
