@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space, target, tones } from "../../constants/tokens";
+import { useTarget } from "../store/target";
 import { Icon, type IconName } from "./Icon";
 
 const LOOKS = {
@@ -34,6 +35,7 @@ export function Button({
   grow,
 }: ButtonProps): ReactNode {
   const { ink, ...surface } = LOOKS[look];
+  const minHeight = useTarget();
   return (
     <Pressable
       role="button"
@@ -44,6 +46,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         surface,
+        { minHeight },
         gloved && styles.gloved,
         grow && styles.grow,
         disabled && styles.disabled,
@@ -72,7 +75,8 @@ export function IconButton({
   gloved,
   color = palette.text,
 }: IconButtonProps): ReactNode {
-  const size = gloved ? target.glove : target.thumb;
+  const least = useTarget();
+  const size = gloved ? target.glove : least;
   return (
     <Pressable
       role="button"
@@ -96,7 +100,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: target.thumb,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

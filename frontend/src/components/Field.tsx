@@ -2,7 +2,8 @@ import { Picker } from "@react-native-picker/picker";
 import { type ReactNode, type Ref, useState } from "react";
 import { type FieldValues, type Path, useController, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, Text, TextInput, type TextInputProps, View } from "react-native";
-import { corner, font, palette, space, target, tones } from "../../constants/tokens";
+import { corner, font, palette, space, tones } from "../../constants/tokens";
+import { useTarget } from "../store/target";
 import type { Option } from "./Chips";
 
 interface FrameProps {
@@ -52,6 +53,7 @@ type TextBoxProps = FrameProps & TextInputProps & { ref?: Ref<TextInput> };
 
 export function TextBox({ label, hideLabel, error, end, ...input }: TextBoxProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const minHeight = useTarget();
   return (
     <Frame {...{ label, hideLabel, error, end, focused }}>
       <TextInput
@@ -62,7 +64,7 @@ export function TextBox({ label, hideLabel, error, end, ...input }: TextBoxProps
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...input}
-        style={[styles.input, input.multiline && styles.multiline, input.style]}
+        style={[styles.input, { minHeight }, input.multiline && styles.multiline, input.style]}
       />
     </Frame>
   );
@@ -81,6 +83,7 @@ export function ChoiceBox<Value extends string>({
   ...frame
 }: ChoiceBoxProps<Value>): ReactNode {
   const [focused, setFocused] = useState(false);
+  const minHeight = useTarget();
   return (
     <Frame {...frame} focused={focused}>
       <Picker
@@ -89,7 +92,7 @@ export function ChoiceBox<Value extends string>({
         onValueChange={(chosen) => onChange(chosen)}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, styles.picker]}
+        style={[styles.input, { minHeight }, styles.picker]}
         itemStyle={styles.wheel}
       >
         {options.map((option) => (
@@ -167,7 +170,6 @@ const styles = StyleSheet.create({
     ...font.body,
     flex: 1,
     minWidth: 0,
-    minHeight: target.thumb,
     paddingHorizontal: space.md,
     outlineWidth: 0,
     outlineStyle: "solid",

@@ -2,6 +2,7 @@ import type { Tone } from "@handtrail/domain";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { corner, font, space, target, tones } from "../../constants/tokens";
+import { useTarget } from "../store/target";
 import { Icon, type IconName } from "./Icon";
 
 const ICONS: Partial<Record<Tone, IconName>> = {
@@ -20,6 +21,7 @@ export interface NoticeProps {
 /** A message in a tone, with its action at the right. */
 export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode {
   const { text: color, wash } = tones[tone];
+  const minHeight = useTarget();
   return (
     <View
       role={tone === "bad" ? "alert" : "status"}
@@ -32,7 +34,7 @@ export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode 
         <Pressable
           role="button"
           onPress={() => action.onPress()}
-          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.action, { minHeight }, pressed && styles.pressed]}
         >
           <Text style={[font.link, styles.actionLabel, { color }]}>{action.label}</Text>
         </Pressable>
@@ -51,7 +53,6 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingVertical: space.md },
   action: {
-    minHeight: target.thumb,
     minWidth: target.thumb,
     maxWidth: "40%",
     justifyContent: "center",

@@ -4,6 +4,7 @@ import { ScrollView } from "react-native-gesture-handler";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { column, font, palette, space } from "../../constants/tokens";
 import { goBack } from "../lib/navigation";
+import { GlovedContext } from "../store/target";
 import { IconButton } from "./Button";
 import { Notice } from "./Notice";
 import { OfflineBanner } from "./OfflineBanner";
@@ -21,6 +22,8 @@ interface ScreenProps {
   fault?: string;
   /** "list" is for content that scrolls by itself. "still" holds the page while someone signs. */
   body?: "scroll" | "still" | "list";
+  /** For the dock: everything on it is large enough for a glove. */
+  gloved?: boolean;
   children: ReactNode;
 }
 
@@ -32,55 +35,58 @@ export function Screen({
   footer,
   fault,
   body = "scroll",
+  gloved = false,
   children,
 }: ScreenProps): ReactNode {
   const isTab = subtitle !== undefined;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={["top"]} style={!isTab && styles.bar}>
-        <View style={[styles.titleRow, isTab && styles.largeTitleRow]}>
-          {!isTab && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
-          <View style={styles.fill}>
-            <Text
-              role="heading"
-              aria-level={1}
-              numberOfLines={2}
-              style={isTab ? font.title : font.heading}
-            >
-              {title}
-            </Text>
-            {isTab && (
-              <Text style={font.line} numberOfLines={2}>
-                {subtitle}
+    <GlovedContext value={gloved}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <SafeAreaView edges={["top"]} style={!isTab && styles.bar}>
+          <View style={[styles.titleRow, isTab && styles.largeTitleRow]}>
+            {!isTab && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
+            <View style={styles.fill}>
+              <Text
+                role="heading"
+                aria-level={1}
+                numberOfLines={2}
+                style={isTab ? font.title : font.heading}
+              >
+                {title}
               </Text>
-            )}
-          </View>
-          {tools}
-        </View>
-      </SafeAreaView>
-      <OfflineBanner />
-      <SafeAreaView role="main" edges={isTab || footer ? [] : ["bottom"]} style={styles.fill}>
-        {body === "list" ? (
-          <View style={[styles.fill, column]}>{children}</View>
-        ) : (
-          <ScrollView
-            scrollEnabled={body === "scroll"}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        )}
-      </SafeAreaView>
-      {!!footer && (
-        <SafeAreaView edges={isTab ? [] : ["bottom"]} style={styles.footer}>
-          <View style={styles.actions}>
-            {!!fault && <Notice tone="bad" message={fault} />}
-            {footer}
+              {isTab && (
+                <Text style={font.line} numberOfLines={2}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            {tools}
           </View>
         </SafeAreaView>
-      )}
-    </KeyboardAvoidingView>
+        <OfflineBanner />
+        <SafeAreaView role="main" edges={isTab || footer ? [] : ["bottom"]} style={styles.fill}>
+          {body === "list" ? (
+            <View style={[styles.fill, column]}>{children}</View>
+          ) : (
+            <ScrollView
+              scrollEnabled={body === "scroll"}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </SafeAreaView>
+        {!!footer && (
+          <SafeAreaView edges={isTab ? [] : ["bottom"]} style={styles.footer}>
+            <View style={styles.actions}>
+              {!!fault && <Notice tone="bad" message={fault} />}
+              {footer}
+            </View>
+          </SafeAreaView>
+        )}
+      </KeyboardAvoidingView>
+    </GlovedContext>
   );
 }
 

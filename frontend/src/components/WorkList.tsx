@@ -49,6 +49,7 @@ export function WorkList<Item extends { id: string }>({
       title={MODULE_NAMES[module]}
       subtitle={`${company.name} · ${site?.name}`}
       body="list"
+      gloved={module === "crossdock"}
       {...frame}
     >
       <CardList
