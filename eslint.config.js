@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 
 const tests = ["test/**", "*/test/**", "**/*.test.{ts,tsx}"];
+const server = ["**/backend/**", "@handtrail/backend"];
 const standIns = ["**/dev/**", "**/test/**", "**/bench/**"];
 
 /** Imports run one way: app and server import the domain, and nothing shipped imports a stand-in. */
@@ -48,7 +49,9 @@ export default defineConfig(
   },
   mayNotImport("domain", ["node:*", "react*", "expo*", "**/backend/**", "**/frontend/**"]),
   mayNotImport("backend", ["**/frontend/**", "@handtrail/frontend"]),
-  mayNotImport("frontend", ["**/backend/**", "@handtrail/backend"]),
+  // A clerk's browser must not load the console's code.
+  mayNotImport("frontend", [...server, "**/console/**"]),
+  mayNotImport("frontend/**/console", server),
   {
     files: ["domain/src/**", "frontend/{app,src,constants}/**"],
     ignores: tests,

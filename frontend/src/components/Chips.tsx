@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space, target } from "../../constants/tokens";
+import { Checkable } from "./Checkable";
 
 export interface Option<Value> {
   value: Value;
@@ -33,7 +34,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Val
         {options.map((option) => {
           const chosen = option.value === value;
           return (
-            <Pressable
+            <Checkable
               key={String(option.value)}
               role="radio"
               aria-checked={chosen}
@@ -48,7 +49,7 @@ export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Val
                   </View>
                 )}
               </View>
-            </Pressable>
+            </Checkable>
           );
         })}
       </ScrollView>

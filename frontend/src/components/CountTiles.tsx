@@ -1,7 +1,8 @@
 import type { Tone } from "@handtrail/domain";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { corner, font, lift, palette, space } from "../../constants/tokens";
+import { Checkable } from "./Checkable";
 import { type IconName, IconSquare } from "./Icon";
 
 export interface Tile<Key> {
@@ -25,7 +26,7 @@ export function CountTiles<Key extends string>({
   return (
     <View role="radiogroup" aria-label="Lists" style={styles.grid}>
       {tiles.map(({ key, label, count, icon, tone }) => (
-        <Pressable
+        <Checkable
           key={key}
           role="radio"
           aria-label={`${label}: ${count}`}
@@ -42,7 +43,7 @@ export function CountTiles<Key extends string>({
             <Text style={font.figure}>{count.toLocaleString("en")}</Text>
             <Text style={styles.label}>{label}</Text>
           </View>
-        </Pressable>
+        </Checkable>
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { type ReactNode, type Ref, useState } from "react";
+import { createContext, type ReactNode, type Ref, useContext, useState } from "react";
 import { type FieldValues, type Path, useController, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, Text, TextInput, type TextInputProps, View } from "react-native";
 import { corner, font, palette, space, tones } from "../../constants/tokens";
@@ -103,6 +103,9 @@ export function ChoiceBox<Value extends string>({
   );
 }
 
+/** What Enter does in the one-line fields below it. */
+export const SubmitContext = createContext<(() => unknown) | undefined>(undefined);
+
 /** Ties a control to one value of a `useEntry` form. */
 export interface Bound<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -123,6 +126,7 @@ export function Field<Values extends FieldValues>({
       ref={ref}
       value={value}
       onChangeText={onChange}
+      onSubmitEditing={useContext(SubmitContext)}
       error={fieldState.error?.message}
       {...box}
     />

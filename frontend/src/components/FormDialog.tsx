@@ -4,6 +4,7 @@ import type { Entry } from "../hooks/useEntry";
 import { DISCARD_QUESTION } from "../hooks/useLeaveGuard";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
+import { SubmitContext } from "./Field";
 import { QuestionDialog } from "./QuestionDialog";
 
 interface FormDialogProps<Values extends FieldValues> {
@@ -44,7 +45,10 @@ export function FormDialog<Values extends FieldValues>({
         </>
       }
     >
-      {children}
+      {/* On a phone, the return key only puts the keyboard away. */}
+      <SubmitContext value={process.env.EXPO_OS === "web" ? () => entry.submit() : undefined}>
+        {children}
+      </SubmitContext>
       {/* iOS shows a second modal only from inside the first. */}
       {leaving && (
         <QuestionDialog

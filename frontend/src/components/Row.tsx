@@ -1,7 +1,8 @@
 import type { Tone } from "@handtrail/domain";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space, target } from "../../constants/tokens";
+import { Checkable } from "./Checkable";
 import { Icon, type IconName, IconSquare } from "./Icon";
 
 interface RowProps {
@@ -58,14 +59,14 @@ export function Row({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Pressable
+    <Checkable
       role={isCheckbox ? "checkbox" : "button"}
       aria-checked={checked}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-    </Pressable>
+    </Checkable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space, target } from "../../constants/tokens";
+import { Checkable } from "./Checkable";
 import type { Bound } from "./Field";
 
 interface ToggleProps {
@@ -14,7 +15,7 @@ interface ToggleProps {
 /** A switch whose whole row can be tapped. */
 export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode {
   return (
-    <Pressable
+    <Checkable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -28,7 +29,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.knob} />
       </View>
-    </Pressable>
+    </Checkable>
   );
 }
 
