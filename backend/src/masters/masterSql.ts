@@ -1,5 +1,6 @@
-import type { Master } from "@handtrail/domain";
+import { found, type Master, masterSearchText } from "@handtrail/domain";
 import { bulkWriter, type Columns, selectList } from "../db/columns";
+import type { Sql } from "../db/database";
 
 const COLUMNS: Columns<Master> = {
   id: "uuid",
@@ -9,6 +10,9 @@ const COLUMNS: Columns<Master> = {
   status: "text",
   childCount: "integer",
   weightKg: "float8",
+  unweighedCount: "integer",
+  shortCount: "integer",
+  extraCount: "integer",
   nextCarrier: "text",
   destination: "text",
   destinationSiteId: "uuid",
@@ -23,4 +27,26 @@ const COLUMNS: Columns<Master> = {
 };
 export const MASTER_FIELDS = selectList("masters", COLUMNS);
 
-export const saveMasters = bulkWriter<Master>("masters", COLUMNS, "replace");
+const write = bulkWriter<Master & { searchText: string }>(
+  "masters",
+  { ...COLUMNS, searchText: "text" },
+  "replace",
+);
+
+export function saveMasters(tx: Sql, companyId: string, masters: Master[]): Promise<void> {
+  const rows = masters.map((master) => ({ ...master, searchText: masterSearchText(master) }));
+  return write(tx, companyId, rows);
+}
+
+export async function masterById(
+  sql: Sql,
+  companyId: string,
+  id: string,
+  lock: "" | "FOR NO KEY UPDATE" = "",
+): Promise<Master> {
+  const [master] = await sql.rows<Master>(
+    `SELECT ${MASTER_FIELDS} FROM masters WHERE company_id = $1 AND id = $2 ${lock}`,
+    [companyId, id],
+  );
+  return found(master, "master shipment");
+}

@@ -34,7 +34,7 @@ const SOURCES = {
     LOCKED,
   ),
   orders: rowSource("orders", ORDER_FIELDS, ["orderNo"], LOCKED),
-  masters: rowSource("masters", MASTER_FIELDS, ["reference"], LOCKED),
+  masters: rowSource("masters", MASTER_FIELDS, ["reference", "sscc"], LOCKED),
   aliases: rowSource("aliases", ALIAS_FIELDS),
   outcomes: rowSource("outcomes", OUTCOME_FIELDS),
   employees: rowSource("employees", EMPLOYEE_FIELDS),
@@ -55,7 +55,7 @@ export class StoredLedger implements LedgerView {
     "trackingNo" | "orderId" | "masterId"
   >(SOURCES.packages);
   readonly orders = new StoredRows<Order, "orderNo">(SOURCES.orders);
-  readonly masters = new StoredRows<Master, "reference">(SOURCES.masters);
+  readonly masters = new StoredRows<Master, "reference" | "sscc">(SOURCES.masters);
   readonly aliases = new StoredRows<Alias>(SOURCES.aliases);
   readonly outcomes = new StoredRows<KeptOutcome>(SOURCES.outcomes);
   readonly employees = new StoredRows<Employee>(SOURCES.employees);

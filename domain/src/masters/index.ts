@@ -1,3 +1,7 @@
 export * from "./inputs";
+export * from "./label";
+export { cartonsOn } from "./load";
+export * from "./manifest";
 export * from "./master";
 export * from "./rules";
+export * from "./search";

@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { idField, searchQuerySchema } from "../fields";
 
 export const masterStatusSchema = z.enum(["open", "closed", "shipped"]);
 
@@ -13,9 +12,15 @@ export const masterSchema = z
     childCount: z.int(),
     /** Of the cartons that have a weight. */
     weightKg: z.number(),
+    unweighedCount: z.int(),
+    /** Cartons that were missing when its arrival was finished. */
+    shortCount: z.int(),
+    /** Cartons that came off it without being on its manifest. */
+    extraCount: z.int(),
     nextCarrier: z.string().nullable(),
     destination: z.string().nullable(),
     destinationSiteId: z.string().nullable(),
+    /** The 18 digits on its label, where the company has a GS1 prefix. */
     sscc: z.string().nullable(),
     labelUrl: z.string().nullable(),
     createdAt: z.string(),
@@ -29,8 +34,27 @@ export const masterSchema = z
   .meta({ id: "MasterShipment" });
 export type Master = z.infer<typeof masterSchema>;
 
-export const masterQuerySchema = searchQuerySchema.extend({
-  status: masterStatusSchema.optional(),
-  siteId: idField.optional(),
-});
-export type MasterQuery = z.infer<typeof masterQuerySchema>;
+export const MASTER_STAGE_NAMES = {
+  open: "Open",
+  closed: "Closed",
+  discarded: "Discarded",
+  shipped: "Shipped",
+  arrived: "Arrived",
+} as const;
+export type MasterStage = keyof typeof MASTER_STAGE_NAMES;
+
+/** Its status, with the two endings that the status alone does not show. */
+export function masterStage({ status, arrivedAt, finishedAt }: Master): MasterStage {
+  if (arrivedAt) return "arrived";
+  return status === "closed" && finishedAt ? "discarded" : status;
+}
+
+export function kilograms(weightKg: number): string {
+  return `${weightKg.toLocaleString("en")} kg`;
+}
+
+/** A sum with cartons missing from it must not pass for the whole weight. */
+export function loadWeight({ weightKg, unweighedCount }: Master): string {
+  if (unweighedCount === 0) return kilograms(weightKg);
+  return weightKg === 0 ? "Not weighed" : `Over ${kilograms(weightKg)}`;
+}

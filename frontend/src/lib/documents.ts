@@ -16,7 +16,9 @@ export async function printPdf(name: string, bytes: Uint8Array<ArrayBuffer>): Pr
     await printAsync({ uri: cached(name, bytes) });
   } catch (error) {
     // iOS reports a cancelled dialog as a failure.
-    if (!(error instanceof Error && error.message.includes("did not complete"))) throw error;
+    const cancelled =
+      error instanceof Error && "code" in error && error.code === "ERR_PRINT_INCOMPLETE";
+    if (!cancelled) throw error;
   }
 }
 

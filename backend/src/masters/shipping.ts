@@ -1,0 +1,48 @@
+import { found, type Master, type NextLeg, ssccFor } from "@handtrail/domain";
+import type { Caller } from "../auth/caller";
+import type { Context } from "../context";
+import type { Sql } from "../db/database";
+import { perform, writing } from "../sync/writePath";
+import { keepConsignor } from "./consignors";
+import { masterById } from "./masterSql";
+
+const NEXT_SERIAL = `
+  INSERT INTO sscc_serials (company_id, last_serial) VALUES ($1, 1)
+  ON CONFLICT (company_id) DO UPDATE SET last_serial = sscc_serials.last_serial + 1
+  RETURNING last_serial AS serial`;
+
+async function allocateSscc(tx: Sql, { company }: Caller): Promise<string | undefined> {
+  if (!company.gs1Prefix) return undefined;
+  for (;;) {
+    const [next] = await tx.rows<{ serial: number }>(NEXT_SERIAL, [company.id]);
+    const sscc = ssccFor(company.gs1Prefix, found(next, "serial number").serial);
+    // An earlier, longer prefix may have given out the same digits.
+    const holders = await tx.rows("SELECT FROM masters WHERE company_id = $1 AND sscc = $2", [
+      company.id,
+      sscc,
+    ]);
+    if (holders.length === 0) return sscc;
+  }
+}
+
+/** Ships a closed master and fixes what its label says. One that has shipped is left as it is. */
+export function shipMaster(
+  context: Pick<Context, "db" | "clock">,
+  caller: Caller,
+  masterId: string,
+  leg: NextLeg,
+  actionId?: string,
+): Promise<Master> {
+  return writing(context.db, async (tx) => {
+    const { status } = await masterById(tx, caller.company.id, masterId, "FOR NO KEY UPDATE");
+    const sscc = status === "closed" ? await allocateSscc(tx, caller) : undefined;
+    const { masters } = await perform(context, tx, caller, {
+      id: actionId,
+      type: "master.shipped",
+      recordId: masterId,
+      payload: { ...leg, sscc },
+    });
+    if (status === "closed") await keepConsignor(tx, caller, masterId);
+    return found(masters[0], "master shipment");
+  });
+}

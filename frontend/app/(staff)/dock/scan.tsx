@@ -1,0 +1,1 @@
+export { FindMasterScreen as default } from "../../../src/components/dock/FindMasterScreen";

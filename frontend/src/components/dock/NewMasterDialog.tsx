@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useEntry } from "../../hooks/useEntry";
+import { useShift } from "../../store/shift";
+import { Field } from "../Field";
+import { FormDialog } from "../FormDialog";
+
+export function NewMasterDialog({ onClose }: { onClose(): void }): ReactNode {
+  const shift = useShift();
+  // One id for every try, so that a lost answer does not lead to a second master.
+  const [recordId] = useState(() => shift.device.newId());
+  const entry = useEntry({ reference: "" }, async (values) => {
+    await shift.perform("Starting a master", { type: "master.created", recordId, values });
+    onClose();
+    router.navigate(`/dock/masters/${recordId}`);
+  });
+  return (
+    <FormDialog title="New master" confirm="Create" entry={entry} onClose={onClose}>
+      <Field
+        form={entry.form}
+        name="reference"
+        label="Reference"
+        placeholder="Leave empty to have one made"
+        autoCapitalize="characters"
+        onSubmitEditing={entry.submit}
+      />
+    </FormDialog>
+  );
+}
