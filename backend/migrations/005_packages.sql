@@ -29,6 +29,8 @@ CREATE TABLE packages (
   version integer NOT NULL,
   -- The hash of the last event, on which the next one builds.
   chain_head bytea NOT NULL,
+  -- How many of its events the retention period has dealt with.
+  swept_events integer NOT NULL DEFAULT 0,
   changed_xid xid8 NOT NULL DEFAULT pg_current_xact_id(),
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, site_id) REFERENCES sites,
@@ -52,7 +54,11 @@ CREATE INDEX packages_unaddressed ON packages (company_id, created_at, id) WHERE
 -- Every search reads the whole pending list, so it is kept short.
 CREATE INDEX packages_search ON packages USING gin (fragments(tracking_no)) WITH (gin_pending_list_limit = 256);
 CREATE INDEX packages_changed ON packages (company_id, changed_xid, id);
-CREATE TRIGGER stamp BEFORE UPDATE ON packages FOR EACH ROW EXECUTE FUNCTION stamp_change();
+CREATE INDEX packages_unswept ON packages (company_id, finished_at)
+  WHERE finished_at IS NOT NULL AND swept_events < event_count;
+-- Phones need not hear that a parcel was swept.
+CREATE TRIGGER stamp BEFORE UPDATE ON packages FOR EACH ROW WHEN (NEW.swept_events = OLD.swept_events)
+  EXECUTE FUNCTION stamp_change();
 
 CREATE TABLE events (
   company_id uuid NOT NULL,
@@ -61,7 +67,8 @@ CREATE TABLE events (
   action_id uuid NOT NULL,
   type text NOT NULL,
   applied boolean NOT NULL,
-  user_id uuid NOT NULL,
+  -- Null where a job erased details.
+  user_id uuid,
   handed_in_by uuid,
   site_id uuid NOT NULL,
   status_before text,
@@ -74,10 +81,10 @@ CREATE TABLE events (
   recorded_at timestamptz(3) NOT NULL,
   clock_suspect boolean NOT NULL,
   facts jsonb NOT NULL,
-  -- The salted digest of the row in event_details.
-  details_digest bytea NOT NULL,
-  -- Covers this event and the hash of the one before it.
+  -- Covers this event, the salted digests of its details, and the hash of the event before it.
   hash bytea NOT NULL,
+  -- An HMAC whose key is not in the database. Only an event that bears one is sealed.
+  voucher bytea NOT NULL,
   PRIMARY KEY (company_id, package_id, seq),
   FOREIGN KEY (company_id, package_id) REFERENCES packages,
   FOREIGN KEY (company_id, user_id) REFERENCES users,
@@ -89,6 +96,7 @@ CREATE TABLE events (
   FOREIGN KEY (company_id, master_id) REFERENCES masters
 );
 CREATE INDEX events_of_master ON events (company_id, master_id, type) WHERE master_id IS NOT NULL;
+CREATE INDEX events_of_employee ON events (company_id, recipient_employee_id) WHERE recipient_employee_id IS NOT NULL;
 
 CREATE FUNCTION refuse_rewrite() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -96,17 +104,26 @@ BEGIN
 END $$;
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON events EXECUTE FUNCTION refuse_rewrite();
 
--- An event's names, notes and images. Erasure deletes the row, salt and all.
+-- An event's names, notes and images. Each field can be erased by itself.
 CREATE TABLE event_details (
   company_id uuid NOT NULL,
   package_id uuid NOT NULL,
   seq integer NOT NULL,
-  salt bytea NOT NULL,
   details jsonb NOT NULL,
+  -- Every field's salt derives from this. Erasure trades it for the next two.
+  seed bytea,
+  kept_salts jsonb,
+  erased_digests jsonb,
+  -- The words that staff typed, in lower case and without accents, by which erasure finds a name.
+  typed_words text,
   PRIMARY KEY (company_id, package_id, seq),
   FOREIGN KEY (company_id, package_id, seq) REFERENCES events
 );
-CREATE TRIGGER append_only BEFORE UPDATE ON event_details EXECUTE FUNCTION refuse_rewrite();
+CREATE INDEX event_details_words ON event_details USING gin (string_to_array(typed_words, ' '))
+  WHERE typed_words IS NOT NULL;
+CREATE TRIGGER append_only BEFORE DELETE OR TRUNCATE ON event_details EXECUTE FUNCTION refuse_rewrite();
+CREATE TRIGGER erase_only BEFORE UPDATE ON event_details FOR EACH ROW WHEN (NOT OLD.details @> NEW.details)
+  EXECUTE FUNCTION refuse_rewrite();
 
 CREATE TABLE images (
   company_id uuid NOT NULL,

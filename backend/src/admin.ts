@@ -3,6 +3,7 @@ import { newCompanySchema, parseInput } from "@handtrail/domain";
 import { issueOperatorCode } from "./auth/signIn";
 import { runCommand } from "./command";
 import { createCompany } from "./company/companies";
+import { changeKeyCommand, resumeCommand, sealCommand, verifyCommand } from "./custody/commands";
 import { type Database, openDatabase } from "./db/database";
 import { migrate } from "./db/migrate";
 import { Keyring, randomSixDigits } from "./secrets";
@@ -38,6 +39,10 @@ const COMMANDS: Record<string, AdminCommand> = {
       console.log(`Sign-in code, good for ten minutes: ${code}`);
     },
   },
+  verify: { usage: "", run: verifyCommand },
+  seal: { usage: "", run: sealCommand },
+  "resume-sealing": { usage: "--reason R [--former-key PUBLIC_KEY]", run: resumeCommand },
+  "change-key": { usage: "[--former-key PUBLIC_KEY]", run: changeKeyCommand },
 };
 
 runCommand(async () => {

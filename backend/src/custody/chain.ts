@@ -1,32 +1,62 @@
-import { randomBytes } from "node:crypto";
-import type { EventDetails, EventEntry, EventSkeleton } from "@handtrail/domain";
-import canonicalize from "canonicalize";
-import { sha256 } from "../secrets";
+import { hash, randomBytes } from "node:crypto";
+import type { EventDetails, EventEntry, EventSkeleton, ProvenDetails } from "@handtrail/domain";
+import type { Keyring } from "../secrets";
+import { digestOf } from "./digest";
 
-/** An event with the hashes that tie it into its parcel's chain. All are lower-case hex. */
+const SALT_BYTES = 16;
+const VOUCHER_BYTES = 16;
+
+export type EventPlace = Pick<EventSkeleton, "packageId" | "seq">;
+
+/** A new event, with the seed of its salts and the hash that ties it into its parcel's chain. */
 export interface ChainLink extends EventEntry {
-  salt: string;
-  detailsDigest: string;
+  seed: string;
   hash: string;
 }
 
-/** SHA-256 of the RFC 8785 form. */
-function digestOf(value: object): string {
-  return sha256(canonicalize(value) ?? "").toString("hex");
+/** An event's details as they are stored: with a seed until some are erased, and then without. */
+export interface SaltedDetails {
+  details: EventDetails | null;
+  seed: string | null;
+  keptSalts?: Record<string, string> | null;
+  erasedDigests?: Record<string, string> | null;
 }
 
-/** Salted, so that nobody can guess erased details from the digest that stays behind. */
-export function detailsDigestOf(salt: string, details: EventDetails): string {
-  return digestOf({ salt, details });
+/** Each field has its own salt, so that those which stay give no help in guessing an erased one. */
+export function proveDetails(stored: SaltedDetails): ProvenDetails {
+  const { details, seed, keptSalts, erasedDigests } = stored;
+  const saltOf = (field: string): string =>
+    seed ? hash("sha256", seed + field).slice(0, SALT_BYTES * 2) : (keptSalts?.[field] ?? "");
+  const proven: ProvenDetails = {};
+  for (const [field, digest] of Object.entries(erasedDigests ?? {})) proven[field] = { digest };
+  for (const [field, value] of Object.entries(details ?? {}))
+    if (value !== undefined) proven[field] = { salt: saltOf(field), value };
+  return proven;
+}
+
+export function detailDigests(details: ProvenDetails): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(details).map(([field, it]) => [
+      field,
+      "digest" in it ? it.digest : digestOf([it.salt, it.value]),
+    ]),
+  );
 }
 
 export function eventHashOf(
   companyId: string,
   event: EventSkeleton,
-  detailsDigest: string,
+  details: ProvenDetails,
   previous: string | null,
 ): string {
-  return digestOf({ companyId, event, detailsDigest, previous });
+  return digestOf({ companyId, event, details: detailDigests(details), previous });
+}
+
+/** Shows that this server wrote an event, for as long as no seal does. */
+export function voucherFor(keys: Keyring, place: EventPlace, eventHash: string): string {
+  return keys
+    .mac("event voucher", place.packageId, String(place.seq), eventHash)
+    .toString("hex", 0, VOUCHER_BYTES);
 }
 
 /** Links new events on to their parcels' chains, and moves `heads` on. */
@@ -35,16 +65,12 @@ export function extendChains(
   entries: EventEntry[],
   heads: Map<string, string>,
 ): ChainLink[] {
-  return entries.map(({ skeleton, details }) => {
-    const salt = randomBytes(16).toString("hex");
-    const detailsDigest = detailsDigestOf(salt, details);
-    const hash = eventHashOf(
-      companyId,
-      skeleton,
-      detailsDigest,
-      heads.get(skeleton.packageId) ?? null,
-    );
-    heads.set(skeleton.packageId, hash);
-    return { skeleton, details, salt, detailsDigest, hash };
+  const seeds = randomBytes(SALT_BYTES * entries.length);
+  return entries.map(({ skeleton, details }, index) => {
+    const seed = seeds.toString("hex", SALT_BYTES * index, SALT_BYTES * (index + 1));
+    const previous = heads.get(skeleton.packageId) ?? null;
+    const head = eventHashOf(companyId, skeleton, proveDetails({ seed, details }), previous);
+    heads.set(skeleton.packageId, head);
+    return { skeleton, details, seed, hash: head };
   });
 }

@@ -33,3 +33,14 @@ export async function findImage(
 export function mediaKeyOf({ companyId, id, kind, sha256 }: StoredImage): string {
   return `${companyId}/${id.slice(0, 2)}/${id}-${sha256.slice(0, 16)}.${kind === "photo" ? "jpg" : "png"}`;
 }
+
+export function imagesOf(
+  sql: Sql,
+  companyId: string,
+  packageIds: string[],
+): Promise<StoredImage[]> {
+  return sql.rows(
+    `SELECT ${IMAGE_FIELDS} FROM images WHERE company_id = $1 AND package_id = ANY($2)`,
+    [companyId, packageIds],
+  );
+}

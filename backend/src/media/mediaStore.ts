@@ -1,6 +1,7 @@
 import { mkdir, readFile, rm } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import writeFileAtomic from "write-file-atomic";
+import { faultCode } from "../db/faults";
 
 export interface MediaStore {
   /** Resolves once the bytes are on disk. */
@@ -19,4 +20,9 @@ export function diskStore(root: string): MediaStore {
     read: (key) => readFile(join(root, key)),
     remove: (key) => rm(join(root, key), { force: true }),
   };
+}
+
+/** For `.catch`: a file that is not there gives undefined. */
+export function unlessMissing(error: unknown): undefined {
+  if (faultCode(error) !== "ENOENT") throw error;
 }

@@ -3,10 +3,12 @@ import {
   eventOf,
   type EventSkeleton,
   type ParcelEvent,
+  typedWordsOf,
 } from "@handtrail/domain";
-import type { ChainLink } from "../custody/chain";
+import { type ChainLink, type EventPlace, voucherFor } from "../custody/chain";
 import { bulkWriter, type Columns, selectList } from "../db/columns";
 import { prepared, type Sql } from "../db/database";
+import type { Keyring } from "../secrets";
 
 const COLUMNS: Columns<EventSkeleton> = {
   packageId: "uuid",
@@ -30,31 +32,38 @@ const COLUMNS: Columns<EventSkeleton> = {
 };
 export const SKELETON_FIELDS = selectList("events", COLUMNS);
 
-const insertEvents = bulkWriter<EventSkeleton & Pick<ChainLink, "detailsDigest" | "hash">>(
+const insertEvents = bulkWriter<EventSkeleton & { hash: string; voucher: string }>(
   "events",
-  { ...COLUMNS, detailsDigest: "bytea", hash: "bytea" },
+  { ...COLUMNS, hash: "bytea", voucher: "bytea" },
   "insert",
 );
 const insertDetails = bulkWriter<
-  Pick<EventSkeleton, "packageId" | "seq"> & Pick<ChainLink, "salt" | "details">
+  EventPlace & Pick<ChainLink, "seed" | "details"> & { typedWords: string | null }
 >(
   "event_details",
-  { packageId: "uuid", seq: "integer", salt: "bytea", details: "jsonb" },
+  { packageId: "uuid", seq: "integer", seed: "bytea", details: "jsonb", typedWords: "text" },
   "insert",
 );
 
-export async function appendEvents(tx: Sql, companyId: string, links: ChainLink[]): Promise<void> {
-  const rows = links.map(({ skeleton, ...beside }) => ({ ...skeleton, ...beside }));
+export async function appendEvents(
+  tx: Sql,
+  companyId: string,
+  links: ChainLink[],
+  keys: Keyring,
+): Promise<void> {
+  const rows = links.map(({ skeleton, details, seed, hash }) => ({
+    ...skeleton,
+    details,
+    seed,
+    hash,
+    voucher: voucherFor(keys, skeleton, hash),
+    typedWords: typedWordsOf(skeleton.type, details),
+  }));
   await Promise.all([insertEvents(tx, companyId, rows), insertDetails(tx, companyId, rows)]);
 }
 
-// An erased event still says which user and site it was, by their present names.
 const EVENTS = prepared(`
-  SELECT ${SKELETON_FIELDS}, details IS NULL AS erased,
-    coalesce(details, jsonb_build_object(
-      'userName', (SELECT name FROM users WHERE company_id = $1 AND id = events.user_id),
-      'siteName', (SELECT name FROM sites WHERE company_id = $1 AND id = events.site_id)
-    )) AS details
+  SELECT ${SKELETON_FIELDS}, details, erased_digests IS NOT NULL AS erased
   FROM events LEFT JOIN event_details USING (company_id, package_id, seq)
   WHERE company_id = $1 AND package_id = ANY($2)
   ORDER BY package_id, seq`);

@@ -7,11 +7,17 @@ import {
 } from "@handtrail/domain";
 import { type Caller, findCaller } from "../auth/caller";
 import type { Context } from "../context";
+import type { Keyring } from "../secrets";
+
+export interface ServerActor extends Actor {
+  /** With these the server vouches for the events that it writes. */
+  keys: Keyring;
+}
 
 export function actorOf(
-  { clock }: Pick<Context, "clock">,
+  { clock, keys }: Pick<Context, "clock" | "keys">,
   { company, user, role, subscribed }: Caller,
-): Actor {
+): ServerActor {
   return {
     companyId: company.id,
     userId: user.id,
@@ -19,10 +25,11 @@ export function actorOf(
     role,
     subscribed,
     now: clock().toISOString(),
+    keys,
   };
 }
 
-async function handingIn(context: Context, admin: Caller, userId: string): Promise<Actor> {
+async function handingIn(context: Context, admin: Caller, userId: string): Promise<ServerActor> {
   requireAdmin(admin);
   const author = found(await findCaller(context.db, admin.company.id, userId), "user");
   requireDeactivated(author.user);
@@ -34,7 +41,7 @@ export async function outboxActor(
   context: Context,
   caller: Caller,
   { sentAt, onBehalfOf }: Sender,
-): Promise<Actor> {
+): Promise<ServerActor> {
   const actor = onBehalfOf
     ? await handingIn(context, caller, onBehalfOf)
     : actorOf(context, caller);

@@ -21,6 +21,7 @@ import { IMAGE_FIELDS } from "../media/imageSql";
 import { ORDER_FIELDS, saveOrders } from "../orders/orderSql";
 import { appendEvents } from "../packages/eventSql";
 import { PARCEL_FIELDS, saveParcels } from "../packages/parcelSql";
+import type { Keyring } from "../secrets";
 import { ALIAS_FIELDS, keepAliases, keepOutcomes, OUTCOME_FIELDS } from "./outcomeSql";
 import { rowSource, StoredRows } from "./storedRows";
 
@@ -94,7 +95,7 @@ export class StoredLedger implements LedgerView {
     }
   }
 
-  async save(writes: Draft): Promise<void> {
+  async save(writes: Draft, keys: Keyring): Promise<void> {
     const { tx, companyId } = this;
     const heads = new Map(this.packages.fetched.own().map(({ id, chainHead }) => [id, chainHead]));
     const links = extendChains(companyId, writes.events, heads);
@@ -108,7 +109,7 @@ export class StoredLedger implements LedgerView {
       saveMasters(tx, companyId, writes.masters.own()),
       saveOrders(tx, companyId, finishedFirst(writes.orders.own())),
       saveParcels(tx, companyId, finishedFirst(parcels)),
-      appendEvents(tx, companyId, links),
+      appendEvents(tx, companyId, links, keys),
     ]);
   }
 }

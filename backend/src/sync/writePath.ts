@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import {
   type Action,
   type ActionType,
-  type Actor,
   decideBatch,
   type Outcome,
   type Parcel,
@@ -13,7 +12,7 @@ import type { Caller } from "../auth/caller";
 import type { Context } from "../context";
 import type { Database, Sql } from "../db/database";
 import { lostRace } from "../db/faults";
-import { actorOf } from "./actor";
+import { actorOf, type ServerActor } from "./actor";
 import { StoredLedger } from "./storedLedger";
 
 const RACE_TRIES = 5;
@@ -36,13 +35,13 @@ const withoutChainHead = ({ chainHead, ...parcel }: Parcel & { chainHead?: strin
 export async function applyBatch(
   tx: Sql,
   caller: Caller,
-  actor: Actor,
+  actor: ServerActor,
   batch: (Action | Outcome)[],
 ): Promise<SyncReply> {
   const ledger = new StoredLedger(tx, actor.companyId);
   ledger.sites.fetched.put(caller.site);
   const { reply, writes } = await ledger.settle((view) => decideBatch(batch, view, actor));
-  await ledger.save(writes);
+  await ledger.save(writes, actor.keys);
   return { ...reply, packages: reply.packages.map(withoutChainHead) };
 }
 
@@ -61,7 +60,7 @@ export interface Applied extends SyncReply {
 export async function applyOne<T extends ActionType>(
   tx: Sql,
   caller: Caller,
-  actor: Actor,
+  actor: ServerActor,
   deed: Deed<T>,
 ): Promise<Applied> {
   const {
@@ -78,7 +77,7 @@ export async function applyOne<T extends ActionType>(
 
 /** Does one action as part of a larger transaction. Anything but success is thrown. */
 export async function perform<T extends ActionType>(
-  context: Pick<Context, "clock">,
+  context: Pick<Context, "clock" | "keys">,
   tx: Sql,
   caller: Caller,
   deed: Deed<T>,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { eventSkeletonSchema } from "../packages/event";
+import { type EventDetails, eventSkeletonSchema } from "../packages/event";
 import { parcelSchema } from "../packages/parcel";
 import { hexField, sealSchema } from "./seal";
 
@@ -8,8 +8,7 @@ const provenDetailSchema = z.union([
   z.strictObject({ salt: hexField(16), value: z.string() }),
   z.strictObject({ digest: hexField(32) }),
 ]);
-export type ProvenDetail = z.infer<typeof provenDetailSchema>;
-export type ProvenDetails = Record<string, ProvenDetail>;
+export type ProvenDetails = Record<string, z.infer<typeof provenDetailSchema>>;
 
 const chainedEventSchema = z.object({
   event: eventSkeletonSchema,
@@ -43,10 +42,15 @@ export const custodyBundleSchema = z
   .meta({ id: "CustodyBundle" });
 export type CustodyBundle = z.infer<typeof custodyBundleSchema>;
 
-/** A detail's text, unless the event never had it or it was erased. */
-export function shownDetail({ details }: ChainedEvent, field: string): string | undefined {
-  const detail = details[field];
-  return detail && "value" in detail ? detail.value : undefined;
+/** An event's details, less those that were erased. */
+export function keptDetails({ details }: Pick<ChainedEvent, "details">): EventDetails {
+  return Object.fromEntries(
+    Object.entries(details).flatMap(([field, it]) => ("value" in it ? [[field, it.value]] : [])),
+  );
+}
+
+export function erasedFields({ details }: ChainedEvent): string[] {
+  return Object.entries(details).flatMap(([field, it]) => ("digest" in it ? field : []));
 }
 
 export function custodyFileName(parcel: { trackingNo: string }, ending: "pdf" | "json"): string {

@@ -21,6 +21,7 @@ export const eventTypeSchema = z.enum([
   "short",
   "extra",
   "moved_to_mailroom",
+  "erased",
 ]);
 export type EventType = z.infer<typeof eventTypeSchema>;
 
@@ -40,6 +41,8 @@ const eventFactsSchema = z
     channels: z.array(z.string()),
     masterReference: z.string(),
     nextCarrier: z.string(),
+    erased: z.array(z.object({ seq: z.int(), fields: z.array(z.string()) })),
+    erasedFor: z.enum(["request", "retention"]),
   })
   .partial();
 export type EventFacts = z.infer<typeof eventFactsSchema>;
@@ -70,7 +73,8 @@ export const eventSkeletonSchema = z.object({
   type: eventTypeSchema,
   /** False where the action lost a version conflict, and so left the parcel as it was. */
   applied: z.boolean(),
-  userId: z.string(),
+  /** Null where a job erased details. */
+  userId: z.string().nullable(),
   handedInBy: z.string().nullable(),
   siteId: z.string(),
   statusBefore: parcelStatusSchema.nullable(),

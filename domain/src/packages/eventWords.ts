@@ -27,6 +27,7 @@ export const EVENT_NAMES: Record<EventType, string> = {
   short: "Missing on arrival",
   extra: "Arrived, not on the manifest",
   moved_to_mailroom: "Moved to mailroom",
+  erased: "Personal details erased",
 };
 
 const RECIPIENT_LEADS: Partial<Record<EventType, string>> = {
@@ -69,5 +70,7 @@ export function eventParticulars(event: ParcelEvent): string[] {
     facts.pieces && (facts.pieces > 1 || event.type === "edited") && countOf(facts.pieces, "piece"),
     facts.fromBin && `From bin ${facts.fromBin}`,
     facts.toBin && `Into bin ${facts.toBin}`,
+    facts.erasedFor &&
+      (facts.erasedFor === "request" ? "On request" : "After the retention period"),
   ].filter((part): part is string => typeof part === "string" && part !== "");
 }
