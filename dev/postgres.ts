@@ -5,7 +5,7 @@ import { databaseAdvice } from "../backend/src/db/advice";
 import { environment, readSettings, settingsSchema, SetupError } from "../backend/src/settings";
 
 /** DATABASE_URL, or else the local socket, which Linux packages and Homebrew keep in different places. */
-function serverUrl(): string {
+export function serverUrl(): string {
   if (environment().DATABASE_URL)
     return readSettings(settingsSchema.pick({ DATABASE_URL: true })).DATABASE_URL;
   const host = existsSync("/var/run/postgresql") ? "/var/run/postgresql" : "/tmp";
