@@ -1,10 +1,9 @@
 import { randomBytes } from "node:crypto";
-import { pickupCode } from "@handtrail/domain";
+import { pickupCode, TOKEN_BYTES } from "@handtrail/domain";
 import bwip from "bwip-js/node";
 import { z } from "zod";
 import type { CodeGenerator, Keyring } from "../secrets";
 
-const TOKEN_BYTES = 16;
 const IN_A_JOB = "pickup codes in a job";
 
 const codesSchema = z.object({ pin: z.string(), token: z.string() });

@@ -26,6 +26,7 @@ export async function searchOrders(
       .join(" OR ");
   const filters = allOf(
     `company_id = ${bind(companyId)}`,
+    request.orderNo && `order_no = ${bind(request.orderNo)}`,
     request.status && `status = ${bind(request.status)}`,
     request.siteId && `site_id = ${bind(request.siteId)}`,
     request.query && `(${matching(request.query)})`,

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { idField, searchQuerySchema } from "../fields";
+import { idField, lineField, searchQuerySchema } from "../fields";
 import { parcelEventSchema } from "../packages/event";
 import { parcelSchema, STATUS_NAMES } from "../packages/parcel";
 import { refuse } from "../refusal";
@@ -52,6 +52,8 @@ export const orderDetailSchema = notifiedOrderSchema.extend({ events: z.array(pa
 export type OrderDetail = z.infer<typeof orderDetailSchema>;
 
 export const orderQuerySchema = searchQuerySchema.extend({
+  /** Exactly this number, where `query` finds any part of one. */
+  orderNo: lineField(40).toUpperCase().optional(),
   status: orderStatusSchema.optional(),
   siteId: idField.optional(),
 });

@@ -12,6 +12,7 @@ import {
 } from "./order";
 
 export const PIN_DIGITS = 6;
+export const TOKEN_BYTES = 16;
 
 /** The customer's page. It is short because a text message is. */
 export const PICKUP_PAGE = "/p";

@@ -36,10 +36,11 @@ export const orderCalls = {
     patience: MINUTE,
     reply: notifiedOrderSchema,
   }),
-  verify: (body: PickupProof): Endpoint<PickupMatch> => ({
+  verify: (body: PickupProof, idempotencyKey?: string): Endpoint<PickupMatch> => ({
     method: "POST",
     path: "/orders/verify",
     body,
+    idempotencyKey,
     reply: pickupMatchSchema,
   }),
   release: (

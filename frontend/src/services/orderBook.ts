@@ -22,15 +22,21 @@ export function keepOrder({ workingSet }: Shift, order: OrderWithParcels): Promi
   return workingSet.absorb({ orders: [orderSchema.parse(order)], packages: order.packages });
 }
 
+async function fetchByNumber(shift: Shift, orderNo: string): Promise<void> {
+  const {
+    items: [latest],
+  } = await shift.backend.call(orderCalls.list({ orderNo, limit: 1 }));
+  if (latest) await keepOrder(shift, await shift.backend.call(orderCalls.detail(latest.id)));
+}
+
 /** The order with a number. The server gets a second to add one that the phone does not hold. */
 export async function lookUpOrder(shift: Shift, orderNo: string): Promise<Order | undefined> {
-  const held = orderByNumber(shift.view.get().ledger, orderNo);
-  if (held || shift.courier.link.get().offline) return held;
-  const page = await Promise.race([
-    shift.backend.call(orderCalls.list({ query: orderNo })).catch(() => undefined),
-    new Promise<undefined>((resolve) => setTimeout(() => resolve(undefined), SECOND)),
-  ]);
-  return page?.items.find((order) => order.orderNo === orderNo);
+  const held = (): Order | undefined => orderByNumber(shift.view.get().ledger, orderNo);
+  if (!held() && !shift.courier.link.get().offline) {
+    const giveUp = new Promise((resolve) => setTimeout(resolve, SECOND));
+    await Promise.race([fetchByNumber(shift, orderNo).catch(() => undefined), giveUp]);
+  }
+  return held();
 }
 
 /** By name, number or a phone's last digits. Those that a code can open come first. */

@@ -1,0 +1,4 @@
+import { onOrder } from "../../../../src/components/counter/onOrder";
+import { OrderScreen } from "../../../../src/components/counter/OrderScreen";
+
+export default onOrder(OrderScreen);

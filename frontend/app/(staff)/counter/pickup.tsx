@@ -1,0 +1,1 @@
+export { PickupDesk as default } from "../../../src/components/counter/PickupDesk";

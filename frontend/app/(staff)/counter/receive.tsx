@@ -1,0 +1,1 @@
+export { ReceiveOrder as default } from "../../../src/components/counter/ReceiveOrder";

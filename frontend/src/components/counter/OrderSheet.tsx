@@ -1,0 +1,33 @@
+import type { Order } from "@handtrail/domain";
+import type { ReactNode } from "react";
+import { findOrders } from "../../services/orderBook";
+import { Blank } from "../Blank";
+import { PickerSheet } from "../PickerSheet";
+import { OrderRow } from "./OrderRow";
+
+interface OrderSheetProps {
+  title: string;
+  orders: Order[];
+  onPick(order: Order): void;
+  onClose(): void;
+}
+
+export function OrderSheet({ title, orders, onPick, onClose }: OrderSheetProps): ReactNode {
+  return (
+    <PickerSheet
+      typeFirst
+      title={title}
+      searchLabel="Name, order number or phone"
+      onClose={onClose}
+      find={(query) => findOrders(orders, query)}
+      row={(order) => <OrderRow order={order} onPress={() => (onClose(), onPick(order))} />}
+      blank={() => (
+        <Blank
+          icon="bag-handle-outline"
+          title="No such order here"
+          hint="Try the last digits of the phone number. The Search tab has older orders and other sites."
+        />
+      )}
+    />
+  );
+}

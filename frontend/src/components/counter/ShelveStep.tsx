@@ -1,0 +1,192 @@
+import {
+  binName,
+  countOf,
+  isBinCode,
+  type Parcel,
+  readBinCode,
+  SIZE_NAMES,
+  type StorageLocation,
+} from "@handtrail/domain";
+import { type ReactNode, useMemo, useState } from "react";
+import { explain, useTask } from "../../hooks/useTask";
+import { goBack } from "../../lib/navigation";
+import { binLoads, type Goods, goodsOf, suggestBins } from "../../services/shelving";
+import { useBins } from "../../store/bins";
+import { usePrompts } from "../../store/prompts";
+import { useShift, useWorkView } from "../../store/shift";
+import { Blank } from "../Blank";
+import { Button } from "../Button";
+import { Card, Section } from "../Card";
+import { optionsOf } from "../Chips";
+import { BinRow } from "../directory/BinRow";
+import { BinSheet } from "../directory/BinSheet";
+import { ChoiceBox, FieldRow } from "../Field";
+import { Notice } from "../Notice";
+import { type Scan, type ScanAnswer, Scanner } from "../scan/Scanner";
+import { Screen } from "../Screen";
+import { Toggle } from "../Toggle";
+import type { OrderProps } from "./onOrder";
+import { ShelfList } from "./ShelfList";
+
+const WORDS = {
+  shelved: { title: "Shelve", confirm: "Shelve in", done: "Shelved in" },
+  relocated: { title: "Relocate", confirm: "Move to", done: "Moved to" },
+};
+
+/** Puts an order's parcels in a bin, with the best one already chosen. */
+function BinStep({
+  order,
+  file: { parcels },
+  move,
+}: OrderProps & { move: keyof typeof WORDS }): ReactNode {
+  const shift = useShift();
+  const view = useWorkView();
+  const { ask, toast } = usePrompts();
+  const bins = useBins(order.siteId);
+  const loads = useMemo(() => binLoads(view.parcels()), [view]);
+  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const [stated, setStated] = useState<Partial<Goods>>({});
+  const [picked, setPicked] = useState<StorageLocation>();
+  const [browsing, setBrowsing] = useState(false);
+  const [fault, setFault] = useState<string>();
+
+  const words = WORDS[move];
+  const candidates = parcels.filter(({ locationId }) => !locationId === (move === "shelved"));
+  const moving = candidates.filter(({ id }) => !leftOut.includes(id));
+  const staying = parcels.filter((parcel) => !moving.includes(parcel));
+  const goods = { ...goodsOf(moving), ...stated };
+  const suggested = suggestBins(bins, loads, { ...goods, moving, staying });
+  const bin = picked ?? suggested[0];
+  const offered =
+    bin && !suggested.some(({ id }) => id === bin.id) ? [bin, ...suggested] : suggested;
+
+  const save = useTask(
+    async (into: StorageLocation) => {
+      const name = binName(into);
+      const doubt = {
+        title: `${name} is not chilled`,
+        message: "These goods must be kept cold. Put them there anyway?",
+        confirm: "Put them there",
+        danger: true,
+      };
+      if (goods.chilled && !into.chilled && !(await ask(doubt))) return;
+      const values = {
+        locationId: into.id,
+        packageIds: moving.map(({ id }) => id),
+        ...(move === "shelved" ? goods : stated),
+      };
+      await shift.record({ type: `order.${move}`, recordId: order.id, values });
+      toast(`${words.done} ${name}`);
+      goBack();
+    },
+    (error) => setFault(explain(error)),
+  );
+
+  function pick(chosen: StorageLocation): void {
+    setPicked(chosen);
+    setFault(undefined);
+  }
+
+  function onScan({ raw }: Scan): ScanAnswer {
+    const scanned = readBinCode(raw, bins);
+    if (scanned) return (pick(scanned), { signal: "good" });
+    return {
+      signal: "refused",
+      message: isBinCode(raw)
+        ? "That bin is not in use at this site."
+        : "That is not a bin’s barcode.",
+    };
+  }
+
+  const toggle = ({ id }: Parcel): void =>
+    setLeftOut(leftOut.includes(id) ? leftOut.filter((other) => other !== id) : [...leftOut, id]);
+
+  const title = `${words.title} ${order.orderNo}`;
+  if (bins.length === 0) {
+    return (
+      <Screen title={title}>
+        <Blank
+          icon="location-outline"
+          title="No storage locations yet"
+          hint="An admin adds them in Settings. You can notify the customer without one."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <Screen
+        title={title}
+        fault={fault}
+        footer={
+          <Button
+            icon="checkmark-outline"
+            label={bin ? `${words.confirm} ${binName(bin)}` : words.title}
+            disabled={!bin || moving.length === 0}
+            busy={save.busy}
+            onPress={() => bin && save.run(bin)}
+          />
+        }
+      >
+        <Scanner compact noTyping label="Bin barcode" onScan={onScan} />
+        {candidates.length > 1 && (
+          <ShelfList
+            parcels={candidates}
+            rowProps={(parcel) => ({
+              checked: moving.includes(parcel),
+              onPress: () => toggle(parcel),
+            })}
+          />
+        )}
+        <FieldRow>
+          <ChoiceBox
+            hideLabel
+            label="Size"
+            options={optionsOf(SIZE_NAMES)}
+            value={goods.size}
+            onChange={(size) => setStated({ ...stated, size })}
+          />
+          <Toggle
+            label="Chilled"
+            value={goods.chilled}
+            onChange={(chilled) => setStated({ ...stated, chilled })}
+          />
+        </FieldRow>
+        <Section
+          title="Scan a bin, or pick one"
+          link={{ label: "All locations", onPress: () => setBrowsing(true) }}
+        >
+          {offered.length > 0 && (
+            <Card flush>
+              {offered.map((each) => (
+                <BinRow
+                  key={each.id}
+                  bin={each}
+                  facts={[
+                    SIZE_NAMES[each.size],
+                    each.chilled && "Chilled",
+                    loads.has(each.id) ? countOf(loads.get(each.id) ?? 0, "parcel") : "Empty",
+                  ]}
+                  checked={each.id === bin?.id}
+                  onPress={() => pick(each)}
+                />
+              ))}
+            </Card>
+          )}
+          {offered.length === 0 && moving.length > 0 && (
+            <Notice
+              tone="info"
+              message="No other bin fits these goods. Choose from all locations."
+            />
+          )}
+        </Section>
+      </Screen>
+      {browsing && <BinSheet bins={bins} onPick={pick} onClose={() => setBrowsing(false)} />}
+    </>
+  );
+}
+
+export const ShelveStep = (props: OrderProps): ReactNode => <BinStep {...props} move="shelved" />;
+export const RelocateStep = (props: OrderProps): ReactNode => (
+  <BinStep {...props} move="relocated" />
+);
