@@ -11,13 +11,26 @@ import {
 } from "@handtrail/domain";
 import type { Caller } from "../auth/caller";
 import type { Context } from "../context";
+import { prepared, type Sql } from "../db/database";
 import { readParcel } from "../packages/detail";
 import { findParcel } from "../packages/parcelSql";
 import { sha256 } from "../secrets";
 import { outboxActor } from "../sync/actor";
 import { applyOne, writing } from "../sync/writePath";
 import { cleanImage } from "./cleanImage";
-import { findImage, insertImages, mediaKeyOf } from "./imageSql";
+import { findImage, insertImages, mediaKeyOf, type StoredImage } from "./imageSql";
+
+const EVENT_OF_IMAGE = prepared(
+  "SELECT FROM events WHERE company_id = $1 AND package_id = $2 AND action_id = $3 AND type = $4",
+);
+
+async function wasErased(
+  sql: Sql,
+  { companyId, packageId, id, kind }: StoredImage,
+): Promise<boolean> {
+  const type = kind === "photo" ? "photo" : "delivered";
+  return (await sql.rows(EVENT_OF_IMAGE, [companyId, packageId, id, type])).length > 0;
+}
 
 /** Stores a parcel's signature, or its photo together with the photo's event. */
 export async function addImage(
@@ -49,7 +62,8 @@ export async function addImage(
     if (earlier && (earlier.packageId !== parcel.id || earlier.kind !== kind)) {
       refuse("id_reused", "This Idempotency-Key was used for another image.");
     }
-    if (earlier) return parcel;
+    // An image whose action is done and whose row is gone was erased, and must stay so.
+    if (earlier || (await wasErased(tx, image))) return parcel;
     await insertImages(tx, companyId, [image]);
     if (kind === "photo") {
       const photo = {

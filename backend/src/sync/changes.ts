@@ -41,18 +41,19 @@ function readFeed(
   const freshKey = feed.finishes ? "coalesce(finished_at, 'infinity')" : "company_id";
   const key = since ? "changed_xid" : freshKey;
   const held = feed.held(bind);
+  const isRecent = feed.finishes && `${freshKey} > ${bind(recent)}`;
   const conditions = allOf(
     `company_id = ${bind(companyId)}`,
     since
       ? `changed_xid >= pg_snapshot_xmin(${since}) AND NOT pg_visible_in_snapshot(changed_xid, ${since})
          AND changed_xid < pg_snapshot_xmax(${bind(position.until)}::pg_snapshot)`
-      : feed.finishes && `${key} > ${bind(recent)}`,
+      : isRecent,
     // Only parcels move between sites and modules, and a phone must hear of those that left.
     !(since && feed.table === "packages") && held,
     position.after && `(${key}, id) > (${position.after.map(bind).join(", ")})`,
   );
   return sql.rows(
-    `SELECT ${feed.fields}, ${key}::text AS "sortKey", ${held} AS held
+    `SELECT ${feed.fields}, ${key}::text AS "sortKey", ${allOf(held, isRecent)} AS held
      FROM ${feed.table} WHERE ${conditions} ORDER BY ${key}, id LIMIT ${limit}`,
     values,
   );

@@ -57,7 +57,7 @@ export type SyncReply = z.infer<typeof syncReplySchema>;
 export const changesSchema = recordsSchema.extend({
   employees: z.array(employeeSchema),
   locations: z.array(locationSchema),
-  /** Parcels that changed and are not, or no longer, in this user's working set. */
+  /** Records that changed and are not, or no longer, in this user's working set. */
   removed: z.array(z.string()),
   /** This page starts a fresh load: what the load does not bring is gone. */
   reset: z.boolean(),

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { parkedNews } from "../../src/services/stepWords";
 import { usePrompts } from "../../src/store/prompts";
 import { useObserved, useSession } from "../../src/store/session";
 import { ShiftProvider } from "../../src/store/shift";
@@ -10,14 +11,10 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function StaffLayout(): ReactNode {
   const { shift } = useObserved(useSession().state);
   const { toast } = usePrompts();
-  useEffect(
-    () =>
-      shift?.justParked.subscribe(() => {
-        const [first] = shift.justParked.get();
-        toast(`${first?.label}: ${first?.parked?.problem?.message}`, "warning");
-      }),
-    [shift, toast],
-  );
+  useEffect(() => {
+    const parked = shift?.dispatcher.justParked;
+    return parked?.subscribe(() => toast(parkedNews(parked.get()), "warning"));
+  }, [shift, toast]);
   if (!shift) return null;
   return (
     <ShiftProvider key={shift.profile.get().user.id} shift={shift}>

@@ -7,7 +7,7 @@ export const vault: Vault = {
   async write(secret) {
     localStorage.setItem(TOKEN_KEY, secret);
     // Asks the browser not to evict the outbox when the disk runs low.
-    void navigator.storage.persist();
+    void navigator.storage?.persist();
   },
   clear: async () => localStorage.removeItem(TOKEN_KEY),
 };

@@ -1,14 +1,14 @@
 import { SECOND } from "@handtrail/domain";
-import { statusOf, Unreachable } from "../api/backend";
+import { isFinal, Unreachable } from "../api/backend";
+import type { Device } from "./device";
 import { Errand } from "./errand";
 import { Observable } from "./observable";
 
 const POLL_INTERVAL = 20 * SECOND;
 
-export interface Link {
+interface Link {
   /** Whether the last call failed to reach the API. */
   offline: boolean;
-  lastSyncAt: number | null;
 }
 
 interface Errands {
@@ -20,21 +20,18 @@ interface Errands {
 
 /** Decides when the phone talks to the server. */
 export class Courier {
-  readonly link = new Observable<Link>({ offline: false, lastSyncAt: null });
+  readonly link = new Observable<Link>({ offline: false });
   private readonly queue: Errand;
   private readonly photos: Errand;
   private readonly refresh: Errand;
 
-  constructor(errands: Errands, now: () => number) {
-    this.photos = new Errand(errands.sendPhotos);
-    this.queue = new Errand(async () => {
+  constructor(errands: Errands, later: Device["later"]) {
+    this.photos = new Errand(later, errands.sendPhotos);
+    this.queue = new Errand(later, async () => {
       await errands.sendQueue();
       if (!this.photos.isBackingOff) void this.photos.run();
     });
-    this.refresh = new Errand(async () => {
-      await errands.refresh();
-      this.link.set({ ...this.link.get(), lastSyncAt: now() });
-    }, POLL_INTERVAL);
+    this.refresh = new Errand(later, errands.refresh, POLL_INTERVAL);
   }
 
   /** Something was queued. It goes at once, unless the phone is waiting to try again. */
@@ -62,9 +59,8 @@ export class Courier {
   /** Told of every call's end. Any that gets through ends the wait for the others. */
   hear(error?: unknown): void {
     const offline = error instanceof Unreachable;
-    if (offline === this.link.get().offline) return;
-    this.link.set({ ...this.link.get(), offline });
-    if (offline || statusOf(error) === 401) return;
+    if (offline !== this.link.get().offline) this.link.set({ offline });
+    if (error && !isFinal(error)) return;
     for (const errand of [this.queue, this.refresh, this.photos]) errand.hurry();
   }
 

@@ -9,8 +9,9 @@ import {
   type Sender,
   type SyncReply,
 } from "@handtrail/domain";
-import { type Backend, isFinal, Unreachable } from "../api/backend";
+import { type Backend, isFinal, statusOf, Unreachable } from "../api/backend";
 import type { Device } from "./device";
+import { Observable } from "./observable";
 import type { Outbox } from "./outbox";
 import { imageKindOf, isPhoto, type OutboxItem } from "./outboxItem";
 import type { WorkingSet } from "./workingSet";
@@ -27,8 +28,11 @@ const IMAGE_GONE: Problem = {
   message: "The photo is no longer on this phone.",
 };
 
-/** The server failed on an action, which is kept for the next try. */
-class ServerFault extends Error {}
+const HELD_UP: Problem = {
+  status: 500,
+  code: "server_fault",
+  message: "The server could not take an earlier scan. Try again later.",
+};
 
 interface Route {
   device: Device;
@@ -37,20 +41,34 @@ interface Route {
   workingSet: WorkingSet;
   /** The deactivated user whose outbox this is, when an admin hands it in. */
   onBehalfOf?: string;
-  onParked?(items: OutboxItem[]): void;
 }
 
 /** Sends an outbox. Whatever it throws means "try later", and leaves the rest queued. */
 export class Dispatcher {
+  /** The actions that the last answer parked. */
+  readonly justParked = new Observable<OutboxItem[]>([]);
+  /** The ids of the actions whose images are on their way up. */
+  readonly uploading = new Observable<string[]>([]);
   private readonly uploads = new Map<string, Promise<void>>();
+  private batchSize: number = LIMITS.batchActions;
 
   constructor(private readonly route: Route) {}
 
   /** Sends everything but photos, in order. */
   async sendQueue(): Promise<void> {
-    while (this.route.outbox.pending().some((item) => !isPhoto(item))) {
-      const batch = await this.nextBatch();
-      if (batch.length > 0) await this.sendBatch(batch);
+    const { backend, outbox } = this.route;
+    for (;;) {
+      while (outbox.pending().some((item) => !isPhoto(item))) {
+        const batch = await this.nextBatch();
+        if (batch.length > 0) await this.sendBatch(batch);
+      }
+      const settled = outbox.items
+        .get()
+        .filter((item) => item.settled)
+        .slice(0, LIMITS.batchActions);
+      if (settled.length === 0) return;
+      await backend.sync({ actions: [], settled: settled.map(({ action }) => action.id) });
+      await outbox.remove(settled);
     }
   }
 
@@ -61,11 +79,9 @@ export class Dispatcher {
       await this.upload(next);
   }
 
-  private sender(): Sender {
-    return {
-      sentAt: new Date(this.route.device.now()).toISOString(),
-      onBehalfOf: this.route.onBehalfOf,
-    };
+  private senderOf(item?: OutboxItem): Sender {
+    const onBehalfOf = item?.onBehalfOf ?? this.route.onBehalfOf;
+    return { sentAt: new Date(this.route.device.now()).toISOString(), onBehalfOf };
   }
 
   private recordOf({ action }: OutboxItem): string {
@@ -74,6 +90,11 @@ export class Dispatcher {
 
   private onServer(item: OutboxItem): Parcel | undefined {
     return this.route.workingSet.holdings.get().ledger.packages.get(this.recordOf(item));
+  }
+
+  /** The item as the outbox holds it now. Undefined once it has been applied. */
+  private latest({ action }: OutboxItem): OutboxItem | undefined {
+    return this.route.outbox.items.get().find((item) => item.action.id === action.id);
   }
 
   /** The images of which the server must have one before it accepts this action. */
@@ -88,111 +109,119 @@ export class Dispatcher {
     const queue = this.route.outbox.pending();
     const batch: OutboxItem[] = [];
     let [characters, uploads] = [0, 0];
-    for (const item of queue.filter((queued) => !isPhoto(queued)).slice(0, LIMITS.batchActions)) {
+    for (const item of queue.filter((queued) => !isPhoto(queued)).slice(0, this.batchSize)) {
       const evidence = this.evidenceFor(item, queue);
       characters += JSON.stringify(item.action).length;
       // An image needs its parcel on the server, and the batch so far may be what creates that.
       const mustWait = evidence.length > 0 && (!this.onServer(item) || uploads++ >= BATCH_UPLOADS);
-      if (batch.length > 0 && (mustWait || characters > BATCH_CHARACTERS)) break;
+      const isAnothers = item.onBehalfOf !== batch[0]?.onBehalfOf;
+      if (batch.length > 0 && (mustWait || isAnothers || characters > BATCH_CHARACTERS)) break;
       for (const image of evidence) {
         await this.upload(image);
-        if (!this.isParked(image)) break;
+        if (!this.latest(image)?.parked) break;
       }
-      if (evidence.length === 0 || !this.isParked(item)) batch.push(item);
+      if (evidence.length === 0 || !this.latest(item)?.parked) batch.push(item);
     }
     return batch;
   }
 
-  private isParked({ action }: OutboxItem): boolean {
-    return this.route.outbox.items
-      .get()
-      .some((item) => item.parked && item.action.id === action.id);
-  }
-
   /** Uploads an item's image once, though the queue and the photos may both ask for it. */
-  private upload(item: OutboxItem): Promise<void> {
+  private async upload(asked: OutboxItem): Promise<void> {
+    const item = this.latest(asked);
+    if (!item || item.parked) return;
     const { id } = item.action;
-    const upload =
-      this.uploads.get(id) ??
-      this.sendImage(item).catch((error: unknown) => {
-        this.uploads.delete(id);
-        throw error;
-      });
+    const started = this.uploads.get(id);
+    if (started) return started;
+    const upload = this.sendImage(item);
     this.uploads.set(id, upload);
-    return upload;
+    this.uploading.set([...this.uploading.get(), id]);
+    try {
+      await upload;
+    } catch (error) {
+      this.uploads.delete(id);
+      throw error;
+    } finally {
+      this.uploading.set(this.uploading.get().filter((other) => other !== id));
+    }
   }
 
   private async sendImage(item: OutboxItem): Promise<void> {
     const { backend, outbox, workingSet } = this.route;
     const { id, recordId, at, siteId, revision } = item.action;
-    const file = await outbox.images.open(id);
-    // Without its signature a delivery is still sent: another tab may have uploaded it.
-    if (!file)
-      return isPhoto(item)
-        ? this.settle([item], [failedOutcome(id, "refused", IMAGE_GONE)])
-        : undefined;
+    const kind = isPhoto(item) ? "photo" : "signature";
+    let record: Parcel;
     try {
-      const { record } = await backend.upload(recordId, id, file, {
-        kind: isPhoto(item) ? "photo" : "signature",
-        at,
-        siteId,
-        revision,
-        ...this.sender(),
-      });
-      if (!isPhoto(item)) return;
-      await Promise.all([workingSet.absorb({ packages: [record] }), outbox.remove([item])]);
+      const file = await outbox.images.open(id);
+      if (!file) throw Refusal.of(IMAGE_GONE);
+      const fields = { kind, at, siteId, revision, ...this.senderOf(item) } as const;
+      ({ record } = await backend.upload(recordId, id, file, fields));
     } catch (error) {
-      if (isFinal(error)) return this.settle([item], [failedOutcome(id, "refused", error.problem)]);
-      if (error instanceof Refusal && error.problem.status === 500)
-        return this.settle([item], [failedOutcome(id, "fault", error.problem)]);
-      throw error;
+      if (error instanceof Refusal && statusOf(error) === 500)
+        return this.conclude([item], [failedOutcome(id, "fault", error.problem)]);
+      if (!isFinal(error)) return this.tryLater([item], error);
+      // A delivery is sent all the same: its signature may have gone up before, and the server knows.
+      if (kind === "photo")
+        await this.conclude([item], [failedOutcome(id, "refused", error.problem)]);
+      return;
     }
+    if (kind === "signature") return;
+    await workingSet.absorb({ packages: [record] });
+    await outbox.remove([item]);
+    this.uploads.delete(id);
   }
 
   private async sendBatch(batch: OutboxItem[]): Promise<void> {
     const { backend, workingSet } = this.route;
+    const actions = batch.map(({ action }) => action);
     let reply: SyncReply;
     try {
-      reply = await backend.sync({ actions: batch.map(({ action }) => action), ...this.sender() });
+      reply = await backend.sync({ actions, ...this.senderOf(batch[0]) });
     } catch (error) {
-      if (!isFinal(error) || error.problem.status !== 413) throw error;
-      // Something on the way takes less than our server does.
-      if (batch.length === 1)
-        return this.settle(
-          batch,
-          batch.map(({ action }) => failedOutcome(action.id, "refused", error.problem)),
-        );
-      return this.sendBatch(batch.slice(0, batch.length / 2));
+      return this.batchFailed(batch, error);
     }
     const { outcomes, ...records } = reply;
-    if (outcomes.length === 0 || outcomes.some(({ id }, i) => id !== batch[i]?.action.id))
+    if (outcomes.length === 0 || outcomes.some(({ id }, i) => id !== actions[i]?.id))
       throw new Unreachable();
+    this.batchSize = Math.min(this.batchSize * 2, LIMITS.batchActions);
     const aliases = outcomes.flatMap(({ result, recordId }, i) => {
-      const id = batch[i]?.action.recordId;
+      const id = actions[i]?.recordId;
       return result === "applied" && id && recordId && id !== recordId ? [{ id, recordId }] : [];
     });
     // The results are stored before the actions go, so that a kill in between shows no old state.
     await workingSet.absorb({ ...records, aliases });
-    await this.settle(batch, outcomes);
+    await this.conclude(batch, outcomes);
   }
 
-  private async settle(batch: OutboxItem[], outcomes: Outcome[]): Promise<void> {
-    const { outbox, onParked } = this.route;
-    const changed = batch.flatMap((item, i) => {
+  private async batchFailed(batch: OutboxItem[], error: unknown): Promise<void> {
+    // A weak signal, a busy server or a strict proxy may still take half of it.
+    this.batchSize = Math.ceil(batch.length / 2);
+    const tooLarge = statusOf(error) === 413;
+    if (tooLarge && batch.length > 1) return;
+    // Work taken over from a user who is active again must not hold up the admin's own.
+    if (!isFinal(error) || !(tooLarge || batch[0]?.onBehalfOf)) return this.tryLater(batch, error);
+    const refusals = batch.map(({ action }) => failedOutcome(action.id, "refused", error.problem));
+    await this.conclude(batch, refusals);
+  }
+
+  private async tryLater(items: OutboxItem[], error: unknown): Promise<never> {
+    await this.route.outbox.update(items.map((item) => ({ ...item, attempts: item.attempts + 1 })));
+    throw error;
+  }
+
+  private async conclude(batch: OutboxItem[], outcomes: Outcome[]): Promise<void> {
+    const { outbox } = this.route;
+    const failed = batch.flatMap((item, i): OutboxItem[] => {
       const outcome = outcomes[i];
       if (!outcome || outcome.result === "applied") return [];
-      const faults = item.faults + Number(outcome.result === "fault");
-      return {
-        ...item,
-        faults,
-        parked: outcome.result === "fault" && faults < MOST_FAULTS ? null : outcome,
-      };
+      if (outcome.result !== "fault") return [{ ...item, parked: outcome }];
+      const [attempts, faults] = [item.attempts + 1, item.faults + 1];
+      return [{ ...item, attempts, faults, parked: faults < MOST_FAULTS ? null : outcome }];
     });
     await outbox.remove(batch.filter((_, i) => outcomes[i]?.result === "applied"));
-    await outbox.update(changed);
-    const parked = changed.filter((item) => item.parked);
-    if (parked.length > 0) onParked?.(parked);
-    if (parked.length < changed.length)
-      throw new ServerFault("The server could not take an earlier scan. Try again later.");
+    const kept = await outbox.update(failed);
+    for (const { id } of outcomes) this.uploads.delete(id);
+    const parked = kept.filter((item) => item.parked);
+    if (parked.length > 0) this.justParked.set(parked);
+    if (parked.length < kept.length) throw Refusal.of(HELD_UP);
   }
 }

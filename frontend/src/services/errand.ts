@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from "@handtrail/domain";
+import type { Device } from "./device";
 
 const LEAST_REST = 5 * SECOND;
 const RETRY_DELAYS = [LEAST_REST, 30 * SECOND, 2 * MINUTE];
@@ -7,19 +8,21 @@ const LAST_RETRY_DELAY = 10 * MINUTE;
 /** Work that runs one at a time, and after a failure again on the retry schedule. */
 export class Errand {
   private failures = 0;
-  private timer?: ReturnType<typeof setTimeout>;
+  private cancelTimer?: () => void;
+  private cancelRest?: () => void;
+  private hurriedInRest = false;
   private current: Promise<unknown> = Promise.resolve();
   private waiting?: Promise<void>;
-  private hurriedAt = -Infinity;
   private stopped = false;
 
   constructor(
+    private readonly later: Device["later"],
     private readonly work: () => Promise<void>,
     private readonly interval?: number,
   ) {}
 
   get isBackingOff(): boolean {
-    return this.failures > 0;
+    return this.failures > 0 && !!this.cancelTimer;
   }
 
   /** Resolves after a whole run that began after this call, and rejects as that run did. */
@@ -32,25 +35,26 @@ export class Errand {
 
   /** Cuts a wait short, with a rest in between: where only some calls fail, it would spin. */
   hurry(): void {
-    if (!this.timer || !this.isBackingOff) return;
-    this.runIn(Math.max(0, this.hurriedAt + LEAST_REST - performance.now()));
-    this.hurriedAt = performance.now();
+    if (!this.isBackingOff || this.stopped) return;
+    this.hurriedInRest = !!this.cancelRest;
+    if (this.hurriedInRest) return;
+    this.cancelRest = this.later(LEAST_REST, () => {
+      this.cancelRest = undefined;
+      if (this.hurriedInRest) this.hurry();
+    });
+    void this.run();
   }
 
   stop(): void {
     this.stopped = true;
-    clearTimeout(this.timer);
-  }
-
-  private runIn(delay: number): void {
-    clearTimeout(this.timer);
-    if (!this.stopped) this.timer = setTimeout(() => void this.run(), delay);
+    this.cancelTimer?.();
+    this.cancelRest?.();
   }
 
   private async attempt(): Promise<void> {
     this.waiting = undefined;
-    clearTimeout(this.timer);
-    this.timer = undefined;
+    this.cancelTimer?.();
+    this.cancelTimer = undefined;
     if (this.stopped) return;
     let delay = this.interval;
     try {
@@ -60,7 +64,7 @@ export class Errand {
       delay = RETRY_DELAYS[this.failures++] ?? LAST_RETRY_DELAY;
       throw error;
     } finally {
-      if (delay) this.runIn(delay);
+      if (delay && !this.stopped) this.cancelTimer = this.later(delay, () => void this.run());
     }
   }
 }

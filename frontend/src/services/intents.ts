@@ -4,17 +4,14 @@ import {
   Draft,
   imageUrl,
   kindOf,
-  type LedgerView,
   type Outcome,
   parsePayload,
   type Payload,
-  type Profile,
-  type QueueableType,
   realId,
   Refusal,
 } from "@handtrail/domain";
 import type { Device } from "./device";
-import { imageKindOf, isPhoto, OUTBOX_FORMAT, type OutboxItem } from "./outboxItem";
+import { imageKindOf, isPhoto, lostIn, type OutboxItem } from "./outboxItem";
 import { foresee, type WorkView } from "./workView";
 
 /** What a screen asks for. The values are as the form holds them, and are checked here. */
@@ -29,86 +26,89 @@ export type Intent<Types extends ActionType = ActionType> = {
   };
 }[Types];
 
-export function actionFor(
-  { type, recordId, values, imageUri }: Intent,
-  ledger: LedgerView,
-  profile: Profile,
-  device: Device,
-): Action {
-  const id = device.newId();
-  const image = imageUri && { [`${imageKindOf({ type })}Url`]: imageUrl(id) };
-  const record = ledger[kindOf(type)].get(realId(ledger, recordId));
-  return {
-    id,
-    type,
-    recordId: record?.id ?? recordId,
-    version: record?.version,
-    at: new Date(device.now()).toISOString(),
-    siteId: profile.user.siteId,
-    revision: profile.company.revision,
-    payload: parsePayload(type, { ...values, ...image }),
-  };
-}
+type AnyIntent = Omit<Intent, "values"> & { values?: object };
 
-/** The unsent action that a new one on this record builds on. Photos stand outside every chain. */
-function predecessor(
-  recordId: string,
-  queue: readonly OutboxItem[],
-  ledger: LedgerView,
-): string | undefined {
-  const orderId = ledger.packages.get(recordId)?.orderId;
-  const recordOf = ({ action }: OutboxItem): string => realId(ledger, action.recordId);
-  const last = queue.findLast(
-    (item) => !item.parked && !isPhoto(item) && [recordId, orderId].includes(recordOf(item)),
-  );
-  // An order's action moves its parcels' versions too, but its result speaks only of the order's.
-  return last && recordOf(last) === recordId ? last.action.id : undefined;
-}
+/** The actions of one save, each made on the result of those before it. */
+export class Plan {
+  readonly items: OutboxItem[] = [];
+  readonly imageUris = new Map<string, string>();
+  private readonly ledger: Draft;
+  /** What a new action may build on. Photos stand outside every chain. */
+  private readonly links: OutboxItem[];
+  private readonly saveIds = new Map<string, string>();
 
-export interface Plan {
-  items: OutboxItem[];
-  imageUris: Map<string, string>;
-  outcomes: Outcome[];
-}
+  constructor(
+    private readonly view: WorkView,
+    private readonly device: Device,
+    private readonly firstPlace: number,
+  ) {
+    const lost = lostIn(view.items);
+    this.links = view.items.filter((item) => !lost.has(item.action.id) && !isPhoto(item));
+    this.ledger = new Draft(view.ledger);
+  }
 
-/** Turns intents into outbox items, or throws the first refusal that the phone can foresee. */
-export function planIntents(
-  intents: Intent<QueueableType>[],
-  view: WorkView,
-  device: Device,
-  firstPlace: number,
-): Plan {
-  const { profile } = view;
-  const ledger = new Draft(view.ledger);
-  const plan: Plan = { items: [], imageUris: new Map(), outcomes: [] };
-  const saveIds = new Map<string, string>();
-  for (const intent of intents) {
-    const action = actionFor(intent, ledger, profile, device);
-    if (action.version && imageKindOf(action) !== "photo") {
-      action.after = predecessor(action.recordId, [...view.items, ...plan.items], ledger);
-    }
-    const { outcome, writes } = foresee({ ...action, after: null }, ledger, profile);
-    if (outcome.result === "refused" && outcome.problem) throw Refusal.of(outcome.problem);
+  actionFor({ type, recordId, values, imageUri }: AnyIntent): Action {
+    const { ledger, device } = this;
+    const { user, company } = this.view.profile;
+    const id = device.newId();
+    const imageKind = imageKindOf({ type });
+    const image = imageUri && { [`${imageKind}Url`]: imageUrl(id) };
+    const record = ledger[kindOf(type)].get(realId(ledger, recordId));
+    return {
+      id,
+      type,
+      recordId: record?.id ?? recordId,
+      version: record?.version,
+      after: record && imageKind !== "photo" ? this.lastOn(record.id) : undefined,
+      at: new Date(device.now()).toISOString(),
+      siteId: user.siteId,
+      revision: company.revision,
+      payload: parsePayload(type, { ...values, ...image }),
+    };
+  }
+
+  /**
+   * Adds an action, or throws the refusal that the phone can foresee. One that repeats a lost action
+   * keeps its time and its author, and is added only if it would win this time.
+   */
+  add(intent: AnyIntent, lost?: OutboxItem): Outcome {
+    const { ledger } = this;
+    const { profile } = this.view;
+    const action = { ...this.actionFor(intent), ...(lost && { at: lost.action.at }) };
+    const { outcome, writes } = foresee(action, ledger, profile);
+    if (outcome.problem && (lost || outcome.result === "refused"))
+      throw Refusal.of(outcome.problem);
     ledger.absorb(writes);
 
     const recordId = outcome.recordId ?? action.recordId;
-    const saveId = saveIds.get(recordId) ?? action.id;
-    saveIds.set(recordId, saveId);
-    const label =
-      ledger.packages.get(recordId)?.trackingNo ?? `Order ${ledger.orders.get(recordId)?.orderNo}`;
-    const place = firstPlace + plan.items.length;
-    plan.items.push({
-      format: OUTBOX_FORMAT,
-      place,
+    const saveId = this.saveIds.get(recordId) ?? action.id;
+    this.saveIds.set(recordId, saveId);
+    const item: OutboxItem = {
+      place: this.firstPlace + this.items.length,
       action,
       saveId,
-      label,
-      userName: profile.user.name,
+      label:
+        ledger.packages.get(recordId)?.trackingNo ??
+        `Order ${ledger.orders.get(recordId)?.orderNo}`,
+      userName: lost?.userName ?? profile.user.name,
+      onBehalfOf: lost?.onBehalfOf,
+      attempts: 0,
       faults: 0,
       parked: null,
-    });
-    plan.outcomes.push(outcome);
-    if (intent.imageUri) plan.imageUris.set(action.id, intent.imageUri);
+      settled: false,
+    };
+    this.items.push(item);
+    if (!isPhoto(item)) this.links.push(item);
+    if (intent.imageUri) this.imageUris.set(action.id, intent.imageUri);
+    return outcome;
   }
-  return plan;
+
+  /** The unsent action that a new one on this record builds on. */
+  private lastOn(recordId: string): string | undefined {
+    const orderId = this.ledger.packages.get(recordId)?.orderId;
+    const recordOf = ({ action }: OutboxItem): string => realId(this.ledger, action.recordId);
+    const last = this.links.findLast((item) => [recordId, orderId].includes(recordOf(item)));
+    // An order's action moves its parcels' versions too, but its result speaks only of the order's.
+    return last && recordOf(last) === recordId ? last.action.id : undefined;
+  }
 }

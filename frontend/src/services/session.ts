@@ -6,9 +6,11 @@ import type { Device } from "./device";
 import { Observable } from "./observable";
 import { Shift } from "./shift";
 import { readStored } from "./stored";
+import { WorkingSet } from "./workingSet";
 
 const SERVER_KEY = "server";
-const profileKey = (userId: string): string => `profile|${userId}`;
+const PROFILE_PREFIX = "profile|";
+const profileKey = (userId: string): string => PROFILE_PREFIX + userId;
 
 /** The token is kept with whose it is, so that it is never paired with another's outbox. */
 const credentialSchema = z.object({ server: z.string(), userId: z.string(), token: z.string() });
@@ -28,6 +30,7 @@ export interface SessionState {
 export class Session {
   readonly state: Observable<SessionState>;
   private credential?: Credential;
+  private stopWatching?: () => void;
 
   constructor(
     readonly device: Device,
@@ -49,7 +52,8 @@ export class Session {
       const server = this.fixedServer ?? (await this.readKey(SERVER_KEY));
       this.change({ server });
       const credential = await this.storedCredential();
-      if (credential?.server !== server) return;
+      await this.forgetAllBut(credential?.userId);
+      if (credential?.server !== server || credential.token === this.credential?.token) return;
       const profile = readStored(profileSchema, await this.readKey(profileKey(credential.userId)));
       if (profile) await this.begin(credential, profile);
     } finally {
@@ -66,8 +70,8 @@ export class Session {
   async adopt(server: string, token: string): Promise<void> {
     const profile = await this.connect(server, token).me();
     const credential = { server, userId: profile.user.id, token };
-    await this.cache(profile);
     await this.device.vault.write(JSON.stringify(credential));
+    await this.cache(profile);
     await this.begin(credential, profile);
   }
 
@@ -87,19 +91,31 @@ export class Session {
   }
 
   private async begin(credential: Credential, profile: Profile): Promise<void> {
+    const endIfCurrent = (lapsed: boolean): void => {
+      if (this.credential === credential) this.end(lapsed).catch(() => undefined);
+    };
     const shift = new Shift({
       device: this.device,
       server: credential.server,
       profile,
       connect: (watch) => this.connect(credential.server, credential.token, watch),
-      onProfile: (fresh) => this.cache(fresh),
-      onLapsed: () =>
-        void (this.credential === credential && this.end(true).catch(() => undefined)),
+      onProfile: async (fresh) => (this.credential === credential ? this.cache(fresh) : undefined),
+      onLapsed: () => endIfCurrent(true),
     });
     await shift.open();
+    this.closeShift();
     this.credential = credential;
+    // A sign-out in one tab must leave no other open for the next person, also without signal.
+    this.stopWatching = this.device.watchKeys(async () => {
+      if ((await this.storedCredential())?.userId !== credential.userId) endIfCurrent(false);
+    });
     this.change({ shift, lapsed: false });
     void shift.courier.syncNow();
+  }
+
+  private closeShift(): void {
+    this.state.get().shift?.close();
+    this.stopWatching?.();
   }
 
   private async end(lapsed: boolean): Promise<void> {
@@ -107,14 +123,27 @@ export class Session {
     const { shift } = this.state.get();
     if (!shift || !credential) return;
     this.credential = undefined;
-    shift.close();
+    this.closeShift();
     this.change({ shift: null, lapsed });
     // Another tab may have signed in again meanwhile.
     const stored = await this.storedCredential();
     if (stored?.token === credential.token) await this.device.vault.clear();
     else if (stored?.userId === credential.userId) return;
-    await this.device.keyValues.multiRemove([profileKey(credential.userId)]);
-    await shift.workingSet.erase();
+    await this.forget(credential.userId, shift.workingSet);
+  }
+
+  /** The profile goes last, and so marks a sign-out that a kill cut short. */
+  private async forget(userId: string, workingSet: WorkingSet): Promise<void> {
+    await workingSet.erase();
+    await this.device.keyValues.multiRemove([profileKey(userId)]);
+  }
+
+  private async forgetAllBut(signedIn?: string): Promise<void> {
+    for (const key of await this.device.keyValues.getAllKeys()) {
+      const userId = key.startsWith(PROFILE_PREFIX) && key.slice(PROFILE_PREFIX.length);
+      if (userId && userId !== signedIn)
+        await this.forget(userId, new WorkingSet(this.device, userId));
+    }
   }
 
   private async storedCredential(): Promise<Credential | undefined> {
@@ -125,8 +154,11 @@ export class Session {
     return (await this.device.keyValues.multiGet([key]))[0]?.[1] ?? null;
   }
 
+  /** A full disk must not keep out the user whose sync would empty it. */
   private cache(profile: Profile): Promise<void> {
-    return this.device.keyValues.multiSet([[profileKey(profile.user.id), JSON.stringify(profile)]]);
+    return this.device.keyValues
+      .multiSet([[profileKey(profile.user.id), JSON.stringify(profile)]])
+      .catch(() => undefined);
   }
 
   private change(change: Partial<SessionState>): void {

@@ -6,6 +6,7 @@ import {
   type Decision,
   Draft,
   eventOf,
+  kindOf,
   type LedgerView,
   type Master,
   moduleSchema,
@@ -16,7 +17,7 @@ import {
   realId,
   type Table,
 } from "@handtrail/domain";
-import { imageKindOf, type OutboxItem } from "./outboxItem";
+import { imageKindOf, lostIn, type OutboxItem } from "./outboxItem";
 import type { Holdings } from "./workingSet";
 
 function merged<Row extends { id: string }, Key extends keyof Row>(
@@ -26,7 +27,10 @@ function merged<Row extends { id: string }, Key extends keyof Row>(
   return [...held.own().filter(({ id }) => !drafted.holds(id)), ...drafted.own()];
 }
 
-/** Decides an action on the phone, as the server will. Its own image counts as uploaded. */
+/**
+ * Decides an action on the phone, as the server will. Its own image counts as uploaded. Versions are
+ * left to the server: a newer record may be this very action's result, whose answer was lost.
+ */
 export function foresee(
   action: Action,
   ledger: LedgerView,
@@ -42,8 +46,9 @@ export function foresee(
     subscribed: company.modules,
     subscribedAt: (revision) => (revision < company.revision ? moduleSchema.options : []),
   };
+  const record = ledger[kindOf(action.type)].get(realId(ledger, action.recordId));
   return decide(
-    action,
+    { ...action, version: record?.version, after: null },
     {
       ...ledger,
       sites: { get: (id) => sites.find((site) => site.id === id), where: () => [] },
@@ -53,9 +58,16 @@ export function foresee(
   );
 }
 
+/** A draft, and the outbox that is laid over the holdings in it. Successive views share one. */
+interface Overlay {
+  ledger: Draft;
+  items: readonly OutboxItem[];
+}
+
 /** What screens show: the server's last state, with the pending actions laid over it. */
 export class WorkView {
-  readonly ledger: Draft;
+  private overlay?: Overlay;
+  private laid?: Draft;
   private parcelList?: Parcel[];
 
   constructor(
@@ -65,24 +77,13 @@ export class WorkView {
     readonly items: readonly OutboxItem[],
     earlier?: WorkView,
   ) {
-    // A new scan is laid on top, so that it costs the same however long the queue is.
-    const grew =
-      earlier?.holdings === holdings &&
-      earlier.profile === profile &&
-      earlier.items.every((item, i) => item === items[i]);
-    this.ledger = grew ? earlier.ledger : new Draft(holdings.ledger);
-    const parked = new Set(items.flatMap((item) => (item.parked ? item.action.id : [])));
-    for (const { action } of items.slice(grew ? earlier.items.length : 0)) {
-      const payload = ACTION_INPUTS[action.type].safeParse(action.payload).data;
-      if (!payload || parked.has(action.id)) continue;
-      // An earlier action that has left the outbox was applied, and its result is in the holdings.
-      const waits =
-        action.after && (parked.has(action.after) || this.ledger.outcomes.get(action.after));
-      this.ledger.absorb(
-        foresee({ ...action, payload, after: waits ? action.after : null }, this.ledger, profile)
-          .writes,
-      );
-    }
+    if (earlier?.holdings === holdings && earlier.profile === profile)
+      this.overlay = earlier.overlay;
+  }
+
+  /** Worked out when first asked for, since a long sync makes many views that nobody sees. */
+  get ledger(): Draft {
+    return (this.laid ??= this.layOver());
   }
 
   parcel(id: string): Parcel | undefined {
@@ -123,6 +124,25 @@ export class WorkView {
     return this.ledger.events
       .filter(({ skeleton }) => skeleton.packageId === packageId)
       .map((entry) => eventOf(entry));
+  }
+
+  private layOver(): Draft {
+    const { items } = this;
+    // A new scan is laid on top, so that it costs the same however long the queue is.
+    const grew = this.overlay?.items.every(
+      ({ action, parked }, i) => action === items[i]?.action && parked === items[i].parked,
+    );
+    if (!this.overlay || !grew)
+      this.overlay = { ledger: new Draft(this.holdings.ledger), items: [] };
+    const { ledger } = this.overlay;
+    const lost = lostIn(items);
+    for (const { action } of items.slice(this.overlay.items.length)) {
+      const payload =
+        !lost.has(action.id) && ACTION_INPUTS[action.type].safeParse(action.payload).data;
+      if (payload) ledger.absorb(foresee({ ...action, payload }, ledger, this.profile).writes);
+    }
+    this.overlay.items = items;
+    return ledger;
   }
 
   private readonly isHere = ({ siteId }: { siteId: string }): boolean =>

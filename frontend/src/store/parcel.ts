@@ -36,9 +36,11 @@ export function useParcelStory(id: string): ParcelStory {
   });
 
   const behindBy = data && held ? held.eventCount - data.eventCount : 0;
+  // An old parcel, or another site's, can leave the working set while it is on show.
+  const dropped = !!data && !parcel;
   useEffect(() => {
-    if (behindBy > 0) void refetch();
-  }, [behindBy, held?.eventCount, refetch]);
+    if (behindBy > 0 || dropped) void refetch();
+  }, [behindBy, dropped, held?.eventCount, refetch]);
 
   const events = useMemo(() => {
     const recorded = data?.events ?? [];

@@ -8,13 +8,13 @@ import {
 } from "@handtrail/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, Text } from "react-native";
+import { Platform, StyleSheet, Text } from "react-native";
 import { font, space } from "../../../constants/tokens";
 import { useTask } from "../../hooks/useTask";
-import { countSaves } from "../../services/outboxItem";
 import { usePrompts } from "../../store/prompts";
 import { useSession } from "../../store/session";
-import { useWorkView } from "../../store/shift";
+import { useProfile } from "../../store/shift";
+import { useAttentionCount, usePendingCount } from "../../store/sync";
 import { Button } from "../Button";
 import { Card, Section } from "../Card";
 import { Notice } from "../Notice";
@@ -34,9 +34,10 @@ function whyNoTabs({ user, company }: Profile): string {
 export function SettingsHome(): ReactNode {
   const session = useSession();
   const { ask } = usePrompts();
-  const { profile, items } = useWorkView();
+  const profile = useProfile();
   const { user, company, sites, modules } = profile;
-  const pending = countSaves(items.filter((item) => !item.parked));
+  const pending = usePendingCount();
+  const lost = useAttentionCount();
 
   const signOut = useTask(async () => {
     const message = `${countOf(pending, "change is", "changes are")} not sent yet. This phone keeps unsent work until you sign in on it again.`;
@@ -58,7 +59,21 @@ export function SettingsHome(): ReactNode {
       </Card>
       <Section title="This phone">
         <Card flush>
-          <Row icon="sync-outline" caption="Sync" title={`${pending} pending`} />
+          <Row
+            icon="sync-outline"
+            caption="Sync"
+            title={`${pending} pending`}
+            onPress={() => router.navigate("/sync")}
+          />
+          {lost > 0 && (
+            <Row
+              icon="alert-circle-outline"
+              tone="accent"
+              caption="Needs attention"
+              title={countOf(lost, "record")}
+              onPress={() => router.navigate("/sync")}
+            />
+          )}
         </Card>
       </Section>
       {user.role === "admin" && (
@@ -74,6 +89,13 @@ export function SettingsHome(): ReactNode {
               title="Storage locations"
               onPress={() => router.navigate("/manage/locations")}
             />
+            {Platform.OS === "web" && (
+              <Row
+                icon="desktop-outline"
+                title="Admin console"
+                onPress={() => router.navigate("/console")}
+              />
+            )}
           </Card>
         </Section>
       )}
