@@ -19,7 +19,7 @@ export interface Alias {
 export interface LedgerView {
   packages: Lookup<Parcel, "trackingNo" | "orderId" | "masterId">;
   orders: Lookup<Order, "orderNo">;
-  masters: Lookup<Master, "reference">;
+  masters: Lookup<Master, "reference" | "sscc">;
   aliases: Lookup<Alias, never>;
   employees: Lookup<Employee, never>;
   locations: Lookup<StorageLocation, never>;
@@ -64,8 +64,8 @@ const parcelTable = (beneath?: LedgerView): Table<Parcel, "trackingNo" | "orderI
   new Table(["trackingNo", "orderId", "masterId"], beneath?.packages);
 const orderTable = (beneath?: LedgerView): Table<Order, "orderNo"> =>
   new Table(["orderNo"], beneath?.orders);
-const masterTable = (beneath?: LedgerView): Table<Master, "reference"> =>
-  new Table(["reference"], beneath?.masters);
+const masterTable = (beneath?: LedgerView): Table<Master, "reference" | "sscc"> =>
+  new Table(["reference", "sscc"], beneath?.masters);
 
 /** A ledger held wholly in memory, such as a phone's working set. */
 export class Ledger implements LedgerView {

@@ -84,7 +84,7 @@ export function SyncScreen(): ReactNode {
         header={
           <>
             <LastSync />
-            <CountTiles
+            <CountTiles<keyof typeof LISTS>
               chosen={chosen}
               onChoose={pick}
               tiles={[
