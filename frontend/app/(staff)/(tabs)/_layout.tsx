@@ -9,6 +9,7 @@ import { font, palette, space } from "../../../constants/tokens";
 import { Icon, type IconName } from "../../../src/components/Icon";
 import { tick } from "../../../src/lib/feedback";
 import { useProfile } from "../../../src/store/shift";
+import { useAttentionCount } from "../../../src/store/sync";
 
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -22,6 +23,7 @@ function tab(title: string, icon: IconName): BottomTabNavigationOptions {
 
 export default function HomeTabs(): ReactNode {
   const { modules } = useProfile();
+  const attention = useAttentionCount();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
@@ -33,6 +35,7 @@ export default function HomeTabs(): ReactNode {
         tabBarInactiveTintColor: palette.hint,
         tabBarLabelPosition: "below-icon",
         tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: styles.badge,
         tabBarLabelStyle: styles.label,
         tabBarStyle: [styles.bar, { height: 60 + bottom }],
       }}
@@ -49,7 +52,10 @@ export default function HomeTabs(): ReactNode {
       <Tabs.Protected guard={modules.length > 0}>
         <Tabs.Screen name="search" options={tab("Search", "search-outline")} />
       </Tabs.Protected>
-      <Tabs.Screen name="settings" options={tab("Settings", "settings-outline")} />
+      <Tabs.Screen
+        name="settings"
+        options={{ ...tab("Settings", "settings-outline"), tabBarBadge: attention || undefined }}
+      />
     </Tabs>
   );
 }
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     borderColor: palette.rule,
     backgroundColor: palette.card,
   },
+  badge: { backgroundColor: palette.orangeText },
   label: {
     fontSize: font.tag.fontSize,
     fontWeight: font.tag.fontWeight,
