@@ -1,5 +1,6 @@
 import {
   numberSought,
+  orderQueryReadings,
   type Page,
   type Parcel,
   type ParcelQuery,
@@ -19,16 +20,17 @@ const STANDING = "(CASE WHEN closed_reason IS NULL THEN status ELSE 'closed' END
 
 /** One condition for each way in which a query can match. Each has an index; an OR of them would use none. */
 function waysToMatch(query: string, modules: Module[], company: string, bind: Bind): string[] {
-  const words = searchWords(query);
   const number = numberSought(query);
-  const among = (table: string): string =>
+  const among = (table: string, words: string[]): string =>
     `(SELECT id FROM ${table} WHERE company_id = ${company} AND ${holdsWords("search_text", words, bind)})`;
   const byName = modules.includes("internal_ops") && /\p{L}/u.test(query);
   return [
     number ? holdsWords("tracking_no", [number], bind) : "false",
-    byName && `recipient_employee_id IN ${among("employees")}`,
+    byName && `recipient_employee_id IN ${among("employees", searchWords(query))}`,
     byName && `strpos(lower(addressee), lower(${bind(query)})) > 0 AND addressee IS NOT NULL`,
-    modules.includes("click_collect") && `order_id IN ${among("orders")}`,
+    ...(modules.includes("click_collect") ? orderQueryReadings(query) : []).map(
+      (words) => `order_id IN ${among("orders", words)}`,
+    ),
   ].filter((way) => way !== false);
 }
 

@@ -21,6 +21,7 @@ import { IMAGE_FIELDS } from "../media/imageSql";
 import { ORDER_FIELDS, saveOrders } from "../orders/orderSql";
 import { appendEvents } from "../packages/eventSql";
 import { PARCEL_FIELDS, saveParcels } from "../packages/parcelSql";
+import { queueNews } from "../recipients/newsSql";
 import type { Keyring } from "../secrets";
 import { ALIAS_FIELDS, keepAliases, keepOutcomes, OUTCOME_FIELDS } from "./outcomeSql";
 import { rowSource, StoredRows } from "./storedRows";
@@ -110,6 +111,7 @@ export class StoredLedger implements LedgerView {
       saveOrders(tx, companyId, finishedFirst(writes.orders.own())),
       saveParcels(tx, companyId, finishedFirst(parcels)),
       appendEvents(tx, companyId, links, keys),
+      queueNews(tx, companyId, writes.events),
     ]);
   }
 }

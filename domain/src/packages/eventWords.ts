@@ -41,6 +41,7 @@ const RECIPIENT_LEADS: Partial<Record<EventType, string>> = {
 };
 
 export function eventTitle({ type, facts }: Pick<ParcelEvent, "type" | "facts">): string {
+  if (type === "relocated" && facts.fromBin && !facts.toBin) return "Missing from its bin";
   return type === "damaged" && facts.damaged === false ? "Damage mark removed" : EVENT_NAMES[type];
 }
 

@@ -4,6 +4,7 @@ export * from "./image";
 export * from "./inputs";
 export * from "./intake";
 export * from "./moves";
+export * from "./news";
 export * from "./parcel";
 export * from "./queries";
 export * from "./rules";

@@ -82,7 +82,8 @@ export const parcelInputs = {
   "package.desk_pickup": fromDesk,
   "package.transferred_mailroom": placed,
   "package.received": noted,
-  "package.relocated": noted.extend({ locationId: idField }),
+  /** A null location says that the parcel is not in the bin on record. */
+  "package.relocated": noted.extend({ locationId: idField.nullable() }),
   "package.other": z.object({ note: reasonField }),
   "package.photo": z.object({ photoUrl: imageUrlField("This is not a photo's address.") }),
   "package.damaged": correction.extend({

@@ -12,7 +12,7 @@ export function parcelByNumber(ledger: LedgerView, trackingNo: string): Parcel |
     .where("trackingNo", trackingNo)
     .filter((parcel) => parcel.closedReason !== "mis_scan")
     .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
-  return matches.find((parcel) => !isClosed(parcel)) ?? matches[0];
+  return matches.find((parcel) => !parcel.finishedAt) ?? matches[0];
 }
 
 /** The open parcel of this module that a label names, or undefined if the label is a new one. */

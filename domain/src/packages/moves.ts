@@ -19,7 +19,8 @@ function from(...statuses: ParcelStatus[]): Permits {
   return (parcel) => inMailroom(parcel) && statuses.includes(parcel.status);
 }
 
-const ON_ITS_WAY: ParcelStatus[] = ["assigned", "in_transit", "held", "attempted"];
+/** From when a parcel has its recipient until it is signed for. */
+export const ON_ITS_WAY: ParcelStatus[] = ["assigned", "in_transit", "held", "attempted"];
 
 /** The status table: what may be done to a parcel as it stands. */
 const MOVES = {

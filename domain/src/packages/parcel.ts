@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { moduleSchema } from "../company/access";
 import { sizeSchema } from "../directory/location";
+import { DAY } from "../time";
 
 export const parcelStatusSchema = z.enum([
   "received",
@@ -109,6 +110,16 @@ export function isClosed({ status, closedReason }: Standing): boolean {
     status === "picked_up" ||
     status === "returned"
   );
+}
+
+/** After this many days, a mailroom parcel stands out in lists, and a held one gets its reminder. */
+export const LONG_WAIT_DAYS = 3;
+
+/** How many whole days an open mailroom parcel has been in, if that is long. */
+export function daysOverlong(parcel: Parcel, now: number): number | undefined {
+  if (parcel.module !== "internal_ops" || parcel.finishedAt) return undefined;
+  const days = Math.floor((now - Date.parse(parcel.createdAt)) / DAY);
+  return days >= LONG_WAIT_DAYS ? days : undefined;
 }
 
 export function standingName({ status, closedReason }: Standing): string {

@@ -129,6 +129,15 @@ const correct: Change<MovePayload<"edited">> = (parcel, payload, step) => {
   return { carrier, weightKg, pieces: payload.pieces ?? parcel.pieces };
 };
 
+/** A finished parcel can take up work again only if its number has not gone to another. */
+function requireOwnNumber(step: Step, parcel: Parcel): void {
+  const successor = parcel.finishedAt && parcelByNumber(step.ledger, parcel.trackingNo);
+  if (successor && !successor.finishedAt)
+    refuse("number_in_use", "Another open parcel has this number now.");
+}
+
+const close = moving("closed", (_, { closedReason }) => ({ closedReason, locationId: null }));
+
 export const parcelRules = {
   "package.created": (step, { module, weightKg = null, pieces, note, ...label }) =>
     bringingIn(step, label, module, { weightKg, pieces: pieces ?? 1 }, { note }),
@@ -174,12 +183,13 @@ export const parcelRules = {
       ...leavingDesk(parcel),
     }),
   ),
-  "package.received": moving("received", (parcel, _, step) => ({
-    ...receivedHere(step),
-    ...leavingDesk(parcel),
-  })),
+  "package.received": moving("received", (parcel, _, step) => {
+    requireOwnNumber(step, parcel);
+    return { ...receivedHere(step), ...leavingDesk(parcel) };
+  }),
   "package.relocated": moving("relocated", (parcel, { locationId }, step) => {
-    step.requireElsewhere([parcel], locationId);
+    if (locationId) step.requireElsewhere([parcel], locationId);
+    else if (!parcel.locationId) refuse("same_location", "It is in no bin already.");
     return putIn(step, locationId);
   }),
   "package.moved_to_mailroom": moving("moved_to_mailroom", () => ({ module: "internal_ops" })),
@@ -193,11 +203,16 @@ export const parcelRules = {
       damageType: damaged ? (damageType ?? "other") : null,
     };
   }),
-  "package.closed": moving("closed", (_, { closedReason }) => ({ closedReason, locationId: null })),
+  "package.closed": (step, payload) => {
+    // Undoing a scan that proved to be a duplicate must leave the first phone's parcel open.
+    const undoesTwin =
+      payload.closedReason === "mis_scan" && step.action.recordId !== step.recordId;
+    if (!undoesTwin) return close(step, payload);
+    step.remark(parcelInHand(step), "other", { note: "A second scan of this label was undone." });
+    return { basis: step.basis };
+  },
   "package.reopened": moving("reopened", (parcel, _, step) => {
-    const successor = parcelByNumber(step.ledger, parcel.trackingNo);
-    if (successor && !isClosed(successor))
-      refuse("number_in_use", "Another open parcel has this number now.");
+    requireOwnNumber(step, parcel);
     return parcel.closedReason ? { closedReason: null } : { status: "assigned" };
   }),
 
