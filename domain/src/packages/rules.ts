@@ -10,7 +10,7 @@ import { imageIdIn, type ImageKind, NEEDS_SIGNATURE } from "./image";
 import type { LabelInput } from "./inputs";
 import { parcelByNumber, parcelOnLabel, receivedHere, takeIn } from "./intake";
 import { mayMove, type Move } from "./moves";
-import { isClosed, type Parcel, type ParcelStatus, standingName } from "./parcel";
+import { type Parcel, type ParcelStatus, standingName } from "./parcel";
 
 export const DAMAGE_NEEDS_PHOTO = "Add at least one photo to mark a package damaged.";
 

@@ -1,15 +1,22 @@
 import { countOf, whereabouts } from "@handtrail/domain";
+import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { corner, palette, tones } from "../../../constants/tokens";
 import { useEntry } from "../../hooks/useEntry";
 import { goBack } from "../../lib/navigation";
+import { othersFor } from "../../services/mailroomPiles";
 import { usePrompts } from "../../store/prompts";
 import { useShift, useWorkView } from "../../store/shift";
-import { Button } from "../Button";
+import { Button, ButtonRow } from "../Button";
 import { Card, Section } from "../Card";
 import { Field, FieldFault } from "../Field";
-import type { ChosenProps } from "../parcels/ChosenParcels";
+import { Notice } from "../Notice";
+import { type ChosenProps, idsOf } from "../parcels/ChosenParcels";
+import { STATUS_LOOKS } from "../parcels/looks";
+import { ParcelRow } from "../parcels/ParcelRow";
+import { numberEnding } from "../parcels/TrackingNumber";
+import { useTicks } from "../parcels/useTicks";
 import { Row } from "../Row";
 import { Screen } from "../Screen";
 import type { Signature } from "./signature";
@@ -20,9 +27,16 @@ const UNSIGNED: Signature = { strokePoints: 0, imageUri: "" };
 export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
   const shift = useShift();
   const { toast } = usePrompts();
+  const view = useWorkView();
   // As they were when the screen opened: a reassignment meanwhile must not change who is signing.
-  const [parcels] = useState(current);
-  const recipient = useWorkView().ledger.employees.get(parcels[0].recipientEmployeeId ?? "");
+  const [offered] = useState(() => [...current, ...othersFor(current, view.parcels())]);
+  const ticks = useTicks(current);
+  const parcels = offered.filter(ticks.has);
+  const left = offered.length - parcels.length;
+  const people = [
+    ...new Set(offered.map(({ recipientEmployeeId }) => recipientEmployeeId)),
+  ].flatMap((id) => view.ledger.employees.get(id ?? "") ?? []);
+  const recipient = people.length === 1 ? people[0] : undefined;
   const [drawing, setDrawing] = useState(false);
   const [padKey, setPadKey] = useState(0);
 
@@ -48,26 +62,47 @@ export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
     form.setValue("strokePoints", strokePoints, { shouldDirty: true, shouldValidate: true });
   }
 
+  const instead = (step: string) => () => router.replace(`/mailroom/${step}?ids=${idsOf(parcels)}`);
+
   return (
     <Screen
-      title="Deliver"
+      title={offered.length > 1 ? `Deliver ${countOf(parcels.length, "parcel")}` : "Deliver"}
       body={drawing ? "still" : "scroll"}
       fault={fault}
       footer={
-        <Button label="Confirm delivery" icon="checkmark-outline" busy={busy} onPress={submit} />
+        <Button
+          label="Confirm delivery"
+          icon="checkmark-outline"
+          busy={busy}
+          disabled={parcels.length === 0}
+          onPress={submit}
+        />
       }
     >
       <Card flush>
         <Row
           icon="person-outline"
-          caption="Recipient"
-          title={recipient?.name}
+          caption={recipient ? "Recipient" : "Recipients"}
+          title={recipient?.name ?? countOf(people.length, "person", "people")}
           facts={[
-            recipient && whereabouts(recipient),
-            ...parcels.map(({ trackingNo }) => trackingNo),
+            ...(recipient ? [whereabouts(recipient)] : people.map(({ name }) => name)),
+            ...parcels.map(({ trackingNo }) =>
+              parcels.length > 1 ? numberEnding(trackingNo) : trackingNo,
+            ),
           ]}
         />
       </Card>
+      {left > 0 && (
+        <Notice
+          tone="info"
+          icon="albums-outline"
+          message={`${countOf(left, "more parcel")} for ${recipient?.name ?? "them"}`}
+          action={{
+            label: left > 1 ? "Add all" : "Add it",
+            onPress: () => ticks.set(offered, true),
+          }}
+        />
+      )}
       <Section
         title="Sign here"
         link={{ label: "Clear", onPress: () => (sign(UNSIGNED), setPadKey(padKey + 1)) }}
@@ -88,6 +123,35 @@ export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
         autoCapitalize="words"
         selectTextOnFocus
       />
+      {parcels.length > 0 && !form.formState.isDirty && (
+        <Section title="Nobody there?">
+          <ButtonRow>
+            <Button
+              grow
+              look="outline"
+              icon={STATUS_LOOKS.attempted.icon}
+              label="Attempted"
+              onPress={instead("attempted")}
+            />
+            <Button
+              grow
+              look="outline"
+              icon={STATUS_LOOKS.held.icon}
+              label="Hold"
+              onPress={instead("hold")}
+            />
+          </ButtonRow>
+        </Section>
+      )}
+      {offered.length > 1 && (
+        <Section title={`Signing for ${parcels.length} of ${offered.length}`}>
+          <Card flush>
+            {offered.map((parcel) => (
+              <ParcelRow key={parcel.id} parcel={parcel} view={view} {...ticks.box(parcel)} />
+            ))}
+          </Card>
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -1,20 +1,23 @@
-import type { Parcel } from "@handtrail/domain";
+import { LONG_WAIT_DAYS, type Parcel } from "@handtrail/domain";
 import { router } from "expo-router";
-import { type ReactNode, useMemo } from "react";
-import { startOfToday } from "../../lib/times";
-import { mailroomPiles } from "../../services/mailroomPiles";
+import type { ReactNode } from "react";
+import { useMailroomPiles, useWarmDirectory } from "../../store/piles";
 import { useWorkView } from "../../store/shift";
 import { Button, ButtonRow } from "../Button";
 import { ParcelRow } from "../parcels/ParcelRow";
 import { type Pile, WorkList } from "../WorkList";
 
+const ALL_CLEAR = { title: "All clear", hint: "Choose another list." };
+
+function withSelectLink(pile: Pile<Parcel>): Pile<Parcel> {
+  const onPress = (): void => router.navigate(`/mailroom/select?pile=${pile.key}`);
+  return pile.key === "done" ? pile : { ...pile, link: { label: "Select", onPress } };
+}
+
 export function MailroomHome(): ReactNode {
   const view = useWorkView();
-  const today = startOfToday(view.profile.company.timezone);
-  const { toAssign, toDeliver, held, done } = useMemo(
-    () => mailroomPiles(view.parcels(), today),
-    [view, today],
-  );
+  const { toAssign, toDeliver, held, done, unknown, old } = useMailroomPiles();
+  useWarmDirectory();
 
   const piles: Pile<Parcel>[] = [
     {
@@ -53,23 +56,53 @@ export function MailroomHome(): ReactNode {
       blank: { title: "Nothing done yet today", hint: "Deliver a parcel, and it shows here." },
     },
   ];
+  // These two have a tile only while something is in them.
+  const troubles: Pile<Parcel>[] = [
+    {
+      key: "unknown",
+      label: "Unknown name",
+      icon: "help-outline",
+      tone: "warning",
+      items: unknown,
+      blank: ALL_CLEAR,
+    },
+    {
+      key: "old",
+      label: `${LONG_WAIT_DAYS}+ days old`,
+      icon: "hourglass-outline",
+      tone: "bad",
+      items: old,
+      blank: ALL_CLEAR,
+    },
+  ];
   return (
     <WorkList
       module="internal_ops"
-      piles={piles}
+      piles={[...piles, ...troubles.filter(({ items }) => items.length > 0)].map(withSelectLink)}
+      tools={
+        <Button
+          look="plain"
+          label="Desk pickup"
+          onPress={() => router.navigate("/mailroom/collect")}
+        />
+      }
       row={(parcel) => <ParcelRow parcel={parcel} view={view} />}
       footer={
         <ButtonRow>
           <Button
             grow
             look="outline"
-            icon="desktop-outline"
-            label="Desk pickup"
-            onPress={() => router.navigate("/mailroom/collect")}
+            label="Round"
+            onPress={() => router.navigate("/mailroom/round")}
           />
           <Button
             grow
-            icon="scan-outline"
+            look="outline"
+            label="Scan many"
+            onPress={() => router.navigate("/packages/run?module=internal_ops")}
+          />
+          <Button
+            grow
             label="Receive"
             onPress={() => router.navigate("/packages/receive?module=internal_ops")}
           />

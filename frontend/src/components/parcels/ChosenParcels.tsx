@@ -5,10 +5,13 @@ import { useWorkView } from "../../store/shift";
 import { Card } from "../Card";
 import { Row } from "../Row";
 import { ParcelRow } from "./ParcelRow";
+import { numberEnding } from "./TrackingNumber";
 
 export interface ChosenProps {
   parcels: [Parcel, ...Parcel[]];
 }
+
+export const idsOf = (parcels: Parcel[]): string => parcels.map(({ id }) => id).join(",");
 
 /** Makes a route of a screen that works on the parcels named in `?ids=a,b`. */
 export function onChosenParcels(Step: ComponentType<ChosenProps>): () => ReactNode {
@@ -31,7 +34,7 @@ export function ChosenParcels({ parcels }: ChosenProps): ReactNode {
         <Row
           icon="albums-outline"
           title={countOf(parcels.length, "parcel")}
-          facts={parcels.map(({ trackingNo }) => `…${trackingNo.slice(-4)}`)}
+          facts={parcels.map(({ trackingNo }) => numberEnding(trackingNo))}
         />
       )}
     </Card>

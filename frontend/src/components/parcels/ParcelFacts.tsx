@@ -10,8 +10,18 @@ import { Row } from "../Row";
 import { binOf, DamagePill, PendingPill, StandingPill } from "./ParcelRow";
 import { TrackingNumber } from "./TrackingNumber";
 
+interface ParcelFactsProps {
+  parcel: Parcel;
+  /** Opens its order or its master. */
+  onOpen?(kind: "orders" | "masters", id: string): void;
+}
+
+function openInApp(kind: "orders" | "masters", id: string): void {
+  router.navigate(`/${kind === "orders" ? "counter" : "dock"}/${kind}/${id}`);
+}
+
 /** What a parcel is, whose it is, and where. */
-export function ParcelFacts({ parcel }: { parcel: Parcel }): ReactNode {
+export function ParcelFacts({ parcel, onOpen = openInApp }: ParcelFactsProps): ReactNode {
   const view = useWorkView();
   const { ledger, profile } = view;
   const { recipientEmployeeId, orderId, masterId, addressee, damageType } = parcel;
@@ -53,7 +63,7 @@ export function ParcelFacts({ parcel }: { parcel: Parcel }): ReactNode {
         caption="Customer"
         title={order?.customerName ?? "Open the order"}
         facts={[order && `Order ${order.orderNo}`]}
-        onPress={() => router.navigate(`/counter/orders/${orderId}`)}
+        onPress={() => onOpen("orders", orderId)}
       />
     ),
     masterId && (
@@ -62,7 +72,7 @@ export function ParcelFacts({ parcel }: { parcel: Parcel }): ReactNode {
         icon="layers-outline"
         caption="Master shipment"
         title={ledger.masters.get(masterId)?.reference ?? "Open the master"}
-        onPress={() => router.navigate(`/dock/masters/${masterId}`)}
+        onPress={() => onOpen("masters", masterId)}
       />
     ),
     bin && (

@@ -1,6 +1,7 @@
 import {
   binName,
   carrierName,
+  daysOverlong,
   type LedgerView,
   type Parcel,
   standingName,
@@ -9,6 +10,7 @@ import { router } from "expo-router";
 import type { ComponentProps, ReactNode } from "react";
 import { timeAgo } from "../../lib/times";
 import type { WorkView } from "../../services/workView";
+import { useShift } from "../../store/shift";
 import { Pill, PillRow } from "../Pill";
 import { Row } from "../Row";
 import { STATUS_LOOKS } from "./looks";
@@ -53,6 +55,7 @@ type ParcelRowProps = { parcel: Parcel; view: WorkView } & Partial<ComponentProp
 /** Opens the parcel, unless it is told to do something else. */
 export function ParcelRow({ parcel, view, ...row }: ParcelRowProps): ReactNode {
   const pending = view.isPending(parcel.id);
+  const days = daysOverlong(parcel, useShift().device.now());
   return (
     <Row
       {...STATUS_LOOKS[parcel.status]}
@@ -67,8 +70,9 @@ export function ParcelRow({ parcel, view, ...row }: ParcelRowProps): ReactNode {
       onPress={() => router.navigate(`/packages/${parcel.id}`)}
       {...row}
     >
-      {(pending || parcel.damaged) && (
+      {(pending || parcel.damaged || days) && (
         <PillRow>
+          {days && <Pill label={`${days} days old`} tone="bad" icon="hourglass-outline" />}
           {parcel.damaged && <DamagePill />}
           {pending && <PendingPill />}
         </PillRow>

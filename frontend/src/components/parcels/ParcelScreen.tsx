@@ -5,6 +5,7 @@ import { type ParcelStory, useParcelStory } from "../../store/parcel";
 import { ActionGrid } from "../ActionGrid";
 import { Awaiting } from "../Blank";
 import { Button } from "../Button";
+import { CustodyActions } from "../custody/CustodyActions";
 import { Notice } from "../Notice";
 import { Screen } from "../Screen";
 import { ParcelFacts } from "./ParcelFacts";
@@ -46,7 +47,8 @@ function LoadedParcel({
     <>
       <Screen
         title="Package"
-        footer={main && <Button {...main} gloved={parcel.module === "crossdock"} />}
+        footer={main && <Button {...main} />}
+        gloved={parcel.module === "crossdock"}
       >
         {scannedFor && parcel.version === scannedVersion && (
           <DuplicateNotice parcel={parcel} module={scannedFor} />
@@ -54,6 +56,7 @@ function LoadedParcel({
         <ParcelFacts parcel={parcel} />
         <ActionGrid offers={others} />
         <ParcelHistory story={story} />
+        <CustodyActions parcel={parcel} />
       </Screen>
       {overlay}
     </>

@@ -1,4 +1,4 @@
-import type { Module } from "@handtrail/domain";
+import { masterOnLabel, type Module } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useEntry } from "../../hooks/useEntry";
@@ -40,16 +40,9 @@ function ReceiveForm({
   return (
     <Screen
       title="Receive"
+      gloved={module === "crossdock"}
       fault={fault}
-      footer={
-        <Button
-          label="Save"
-          icon="checkmark-outline"
-          gloved={module === "crossdock"}
-          busy={busy}
-          onPress={submit}
-        />
-      }
+      footer={<Button label="Save" icon="checkmark-outline" busy={busy} onPress={submit} />}
     >
       <Card flush>
         <Row
@@ -77,7 +70,10 @@ export function ReceiveFlow({
 
   async function accept(read: ScannedLabel): Promise<ScanAnswer> {
     const twin = await lookUpNumber(shift, read.trackingNo);
+    const master =
+      module === "crossdock" && masterOnLabel(shift.view.get().ledger, read.trackingNo);
     if (twin) router.replace(`/packages/${twin.id}?scannedFor=${module}`);
+    else if (master) router.replace(`/dock/masters/${master.id}?scanned=1`);
     else setLabel((first) => first ?? read);
     return { signal: twin ? "duplicate" : "good" };
   }
@@ -85,12 +81,8 @@ export function ReceiveFlow({
   if (label)
     return <ReceiveForm module={module} label={label} onRescan={() => setLabel(undefined)} />;
   return (
-    <Screen title="Scan">
-      <Scanner
-        label="Tracking number"
-        gloved={module === "crossdock"}
-        onScan={(scan) => answerLabel(scan, accept)}
-      />
+    <Screen title="Scan" gloved={module === "crossdock"}>
+      <Scanner label="Tracking number" onScan={(scan) => answerLabel(scan, accept)} />
     </Screen>
   );
 }

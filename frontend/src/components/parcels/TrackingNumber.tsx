@@ -4,6 +4,9 @@ import { font, palette } from "../../../constants/tokens";
 
 const STRESSED = 4;
 
+/** "…4171", for where several numbers share a line. */
+export const numberEnding = (trackingNo: string): string => `…${trackingNo.slice(-STRESSED)}`;
+
 /** The last digits are stressed, since people compare those. Unless `whole`, a long number gives way before them. */
 export function TrackingNumber({ value, whole }: { value: string; whole?: boolean }): ReactNode {
   const face = whole ? font.figure : font.strong;

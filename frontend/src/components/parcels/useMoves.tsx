@@ -1,4 +1,4 @@
-import { expectedMove, mayMove, type Move, type Parcel } from "@handtrail/domain";
+import { expectedMove, isClosed, mayMove, type Move, type Parcel } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTask } from "../../hooks/useTask";
@@ -20,6 +20,27 @@ interface Moves {
   others: Offer[];
   /** The sheet or dialog of the move under way. Render it after the screen. */
   overlay: ReactNode;
+}
+
+function AssignOne({ parcel, onClose }: ParcelDialogProps): ReactNode {
+  return <AssignSheet parcels={[parcel]} onClose={onClose} />;
+}
+
+/** A click-and-collect parcel goes wherever its order goes. */
+function orderStep(parcel: Parcel): Offer | undefined {
+  const { module, orderId, trackingNo } = parcel;
+  if (module !== "click_collect" || isClosed(parcel)) return undefined;
+  return orderId
+    ? {
+        label: "Open order",
+        icon: "bag-handle-outline",
+        onPress: () => router.navigate(`/counter/orders/${orderId}`),
+      }
+    : {
+        label: "Add to order",
+        icon: "bag-add-outline",
+        onPress: () => router.navigate(`/counter/receive?trackingNo=${trackingNo}`),
+      };
 }
 
 /** The buttons for what the status table allows on a parcel. */
@@ -58,7 +79,7 @@ export function useMoves(parcel: Parcel): Moves {
       move: "assigned",
       label: parcel.status === "received" ? "Assign" : "Reassign",
       icon: "person-add-outline",
-      onPress: show(AssignSheet),
+      onPress: show(AssignOne),
     },
     { move: "held", label: "Hold", icon: "file-tray-full-outline", onPress: go("/mailroom/hold") },
     { move: "other", label: "Status event", icon: "flag-outline", onPress: go("/packages/status") },
@@ -103,7 +124,9 @@ export function useMoves(parcel: Parcel): Moves {
   const allowed = offers.filter(
     ({ move }) => modules.includes(parcel.module) && mayMove(parcel, move, user),
   );
-  const main = allowed.find(({ move }) => move === expectedMove(parcel, user));
+  const main =
+    (modules.includes("click_collect") ? orderStep(parcel) : undefined) ??
+    allowed.find(({ move }) => move === expectedMove(parcel, user));
   return {
     main,
     others: allowed.filter((offer) => offer !== main),

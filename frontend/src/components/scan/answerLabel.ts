@@ -1,5 +1,6 @@
 import { type Carrier, overruledNumber, readScan, SCAN_HINTS } from "@handtrail/domain";
-import type { Scan, ScanAnswer } from "./Scanner";
+import type { Scan } from "./Scanner";
+import type { Answering } from "./useScanQueue";
 
 /** A parcel's label as read. It can go into an action's values as it is. */
 export interface ScannedLabel {
@@ -8,8 +9,6 @@ export interface ScannedLabel {
   verbatim?: boolean;
   reuseNumber?: boolean;
 }
-
-type Answering = ScanAnswer | Promise<ScanAnswer>;
 
 /** Reads a scan as a parcel's label. A doubt gets its hint, and the offer to overrule it. */
 export function answerLabel(

@@ -1,0 +1,1 @@
+export { ScanToOpen as default } from "../../../src/components/search/ScanToOpen";

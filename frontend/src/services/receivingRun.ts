@@ -1,0 +1,151 @@
+import {
+  type Carrier,
+  isClosed,
+  type LabelInput,
+  masterOnLabel,
+  mayMove,
+  type Module,
+  parcelByNumber,
+  type QueueableType,
+  refuse,
+} from "@handtrail/domain";
+import type { Intent } from "./intents";
+import { Observable } from "./observable";
+import type { Shift } from "./shift";
+
+/** Whom a scanned parcel is for: nobody yet, whoever is picked for it, or the last one picked. */
+export type Addressing = "later" | "ask" | "keep";
+
+export interface Arrival {
+  /** The parcel's. */
+  id: string;
+  trackingNo: string;
+  /** False for a logged parcel that came back in, whose record a mis-scan must not close. */
+  isNew: boolean;
+}
+
+/** A scan that brought no parcel in. It stays in the list until the clerk has dealt with it. */
+export interface Snag {
+  id: string;
+  signal: "duplicate" | "refused";
+  trackingNo: string | null;
+  message: string;
+  /** The parcel that it is a duplicate of. */
+  parcelId?: string;
+  /** What to receive if the clerk insists. */
+  insist?: Label;
+  /** The number scanned before it, which helps to find the parcel in the pile. */
+  after?: string;
+  times: number;
+}
+
+export type Label = LabelInput & { trackingNo: string; carrier: Carrier | null };
+
+export interface RunState {
+  /** The latest first. */
+  arrivals: Arrival[];
+  snags: Snag[];
+  /** For a label that does not tell its carrier: the last one that did, or the clerk's choice. */
+  carrier: string;
+  addressing: Addressing;
+  lastRecipientId?: string;
+  /** The parcels whose recipient is being asked for, the earliest first. */
+  unnamed: string[];
+}
+
+/** Receives parcel after parcel. It reads only what the phone holds, so no scan waits for signal. */
+export class ReceivingRun {
+  readonly state = new Observable<RunState>({
+    arrivals: [],
+    snags: [],
+    carrier: "other",
+    addressing: "later",
+    unnamed: [],
+  });
+
+  constructor(
+    private readonly shift: Shift,
+    private readonly module: Module,
+  ) {}
+
+  change(change: Partial<RunState>): void {
+    this.state.set({ ...this.state.get(), ...change });
+  }
+
+  async receive(label: Label): Promise<"good" | "duplicate"> {
+    const { shift, module } = this;
+    const { trackingNo } = label;
+    const { ledger, profile } = shift.view.get();
+    const match = parcelByNumber(ledger, trackingNo);
+    const twin = match && label.reuseNumber && isClosed(match) ? undefined : match;
+    if (twin && !(twin.module === module && mayMove(twin, "received", profile.user))) {
+      this.snag({
+        signal: "duplicate",
+        trackingNo,
+        parcelId: twin.id,
+        message: isClosed(twin) ? "This number belongs to a closed parcel." : "Already received.",
+        insist: isClosed(twin) ? { ...label, reuseNumber: true } : undefined,
+      });
+      return "duplicate";
+    }
+
+    if (module === "crossdock" && !twin && masterOnLabel(ledger, trackingNo))
+      refuse("master_label", "That is a master’s label. Open the master to check its cartons in.");
+
+    const { addressing, lastRecipientId, carrier: keptCarrier } = this.state.get();
+    const carrier = label.carrier ?? keptCarrier;
+    const recordId = twin?.id ?? shift.device.newId();
+    const recipientEmployeeId = addressing === "keep" ? lastRecipientId : undefined;
+    const intents: Intent<QueueableType>[] = [
+      twin
+        ? { type: "package.received", recordId }
+        : { type: "package.created", recordId, values: { ...label, carrier, module } },
+    ];
+    if (recipientEmployeeId)
+      intents.push({ type: "package.assigned", recordId, values: { recipientEmployeeId } });
+    await shift.record(...intents);
+
+    const { arrivals, snags, unnamed } = this.state.get();
+    this.change({
+      ...(label.carrier && { carrier }),
+      arrivals: [{ id: recordId, trackingNo, isNew: !twin }, ...without(arrivals, recordId)],
+      snags: without(snags, trackingNo),
+      unnamed: addressing === "later" || recipientEmployeeId ? unnamed : [...unnamed, recordId],
+    });
+    return "good";
+  }
+
+  /** Repeats count on one line: every parcel for one address has the same routing barcode. */
+  snag(snag: Omit<Snag, "id" | "after" | "times">): void {
+    const { arrivals, snags } = this.state.get();
+    const id = snag.trackingNo ?? snag.message;
+    const times = (snags.find((earlier) => earlier.id === id)?.times ?? 0) + 1;
+    this.change({
+      snags: [{ ...snag, id, times, after: arrivals[0]?.trackingNo }, ...without(snags, id)],
+    });
+  }
+
+  dismiss({ id }: Snag): void {
+    this.change({ snags: without(this.state.get().snags, id) });
+  }
+
+  /** The record is closed as a mis-scan, so that its number can be received again. */
+  async undo({ id }: Arrival): Promise<void> {
+    await this.shift.record({
+      type: "package.closed",
+      recordId: id,
+      values: { closedReason: "mis_scan" },
+    });
+    this.change({ arrivals: without(this.state.get().arrivals, id) });
+  }
+
+  /** A parcel that was asked about has its recipient, or is known to have none in the directory. */
+  named(parcelId: string, employeeId?: string): void {
+    const { unnamed } = this.state.get();
+    this.change({ unnamed: unnamed.filter((id) => id !== parcelId), lastRecipientId: employeeId });
+  }
+}
+
+function without<Line extends { id: string }>(lines: Line[], id: string): Line[] {
+  return lines.filter((line) => line.id !== id);
+}

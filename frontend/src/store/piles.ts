@@ -1,0 +1,32 @@
+import type { Parcel } from "@handtrail/domain";
+import { useEffect, useMemo } from "react";
+import { startOfToday } from "../lib/times";
+import { type MailroomPile, mailroomPiles } from "../services/mailroomPiles";
+import { recentRecipients } from "../services/recentRecipients";
+import { recipientIndexOf } from "../services/recipientIndex";
+import { stillAboard, trolleyOf } from "../services/trolley";
+import { useObserved } from "./session";
+import { useShift, useWorkView } from "./shift";
+
+export function useMailroomPiles(): Record<MailroomPile, Parcel[]> {
+  const { device } = useShift();
+  const view = useWorkView();
+  const today = startOfToday(view.profile.company.timezone);
+  return useMemo(() => mailroomPiles(view.parcels(), today, device.now()), [view, today, device]);
+}
+
+/** The parcels on this user's trolley. */
+export function useTrolleyLoad(): Parcel[] {
+  const view = useWorkView();
+  const ids = useObserved(trolleyOf(useShift()).ids);
+  return useMemo(() => stillAboard(ids, view), [ids, view]);
+}
+
+/** Indexes the directory ahead of the first search. */
+export function useWarmDirectory(): void {
+  const view = useWorkView();
+  useEffect(() => {
+    recipientIndexOf(view.holdings.employees);
+    recentRecipients(view);
+  }, [view]);
+}
