@@ -5,6 +5,11 @@ import { corner, font, palette, space, target } from "../../constants/tokens";
 import { Checkable } from "./Checkable";
 import { Icon, type IconName, IconSquare } from "./Icon";
 
+const CHOICES = {
+  single: { role: "radio", on: "radio-button-on", off: "radio-button-off" },
+  several: { role: "checkbox", on: "checkbox", off: "square-outline" },
+} as const;
+
 interface RowProps {
   icon: IconName;
   tone?: Tone;
@@ -19,6 +24,8 @@ interface RowProps {
   end?: ReactNode;
   /** Makes the row a checkbox. */
   checked?: boolean;
+  /** Makes a row that can be checked one of several, of which one is chosen. */
+  single?: boolean;
   onPress?(): unknown;
 }
 
@@ -32,14 +39,15 @@ export function Row({
   children,
   end,
   checked,
+  single,
   onPress,
 }: RowProps): ReactNode {
   const line = facts.filter(Boolean).join(" · ");
-  const isCheckbox = checked !== undefined;
+  const choice = checked === undefined ? undefined : CHOICES[single ? "single" : "several"];
   const content = (
     <>
-      {isCheckbox ? (
-        <Icon name={checked ? "checkbox" : "square-outline"} size={28} color={palette.teal} />
+      {choice ? (
+        <Icon name={checked ? choice.on : choice.off} size={28} color={palette.teal} />
       ) : (
         <IconSquare name={icon} tone={tone} />
       )}
@@ -53,14 +61,13 @@ export function Row({
         )}
         {children}
       </View>
-      {end ??
-        (onPress && !isCheckbox && <Icon name="chevron-forward-outline" color={palette.hint} />)}
+      {end ?? (onPress && !choice && <Icon name="chevron-forward-outline" color={palette.hint} />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Checkable
-      role={isCheckbox ? "checkbox" : "button"}
+      role={choice?.role ?? "button"}
       aria-checked={checked}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}

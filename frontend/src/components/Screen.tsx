@@ -41,7 +41,7 @@ export function Screen({
   const isTab = subtitle !== undefined;
   return (
     <GlovedContext value={gloved}>
-      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
         <SafeAreaView edges={["top"]} style={!isTab && styles.bar}>
           <View style={[styles.titleRow, isTab && styles.largeTitleRow]}>
             {!isTab && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
@@ -64,7 +64,7 @@ export function Screen({
           </View>
         </SafeAreaView>
         <OfflineBanner />
-        <SafeAreaView role="main" edges={isTab || footer ? [] : ["bottom"]} style={styles.fill}>
+        <SafeAreaView edges={isTab || footer ? [] : ["bottom"]} style={styles.fill}>
           {body === "list" ? (
             <View style={[styles.fill, column]}>{children}</View>
           ) : (

@@ -18,7 +18,7 @@ export async function settle(milliseconds = 100) {
 export async function launch(
   backend,
   user?,
-  { path = "/", camera = true, server = backend.url } = {},
+  { path = "/", camera = true, server = backend.url, wrapper } = {},
 ) {
   useCameraPermissions.mockReturnValue([{ granted: camera }, jest.fn(), jest.fn()]);
   if (user) {
@@ -31,7 +31,7 @@ export async function launch(
   const session = new Session(thisDevice, backend.connect, server);
   const appDir = require.resolve("../../app/_layout").replace("/_layout.tsx", "");
   RootLayout.mockImplementation(() => <AppRoot session={session} />);
-  renderRouter(appDir, { initialUrl: path });
+  renderRouter(appDir, { initialUrl: path, wrapper });
   await settle();
   return session;
 }
