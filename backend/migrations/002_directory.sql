@@ -38,6 +38,8 @@ CREATE TABLE employees (
 );
 CREATE UNIQUE INDEX employees_staff_no ON employees (company_id, staff_no) WHERE NOT archived;
 CREATE INDEX employees_listed ON employees (company_id, search_text, id) WHERE NOT archived;
+CREATE INDEX employees_inactive ON employees (company_id, archived, search_text, id) WHERE NOT active;
+CREATE INDEX employees_email ON employees (company_id, email) WHERE NOT archived;
 CREATE INDEX employees_search ON employees USING gin (fragments(search_text));
 CREATE INDEX employees_changed ON employees (company_id, changed_xid, id);
 CREATE TRIGGER stamp BEFORE UPDATE ON employees FOR EACH ROW EXECUTE FUNCTION stamp_change();

@@ -4,6 +4,8 @@ import {
   type EmployeeInput,
   found,
   type LocationInput,
+  newEmployee,
+  newLocation,
   refuseField,
   type StorageLocation,
 } from "@handtrail/domain";
@@ -33,17 +35,7 @@ export function addEmployee(
   return adminChange(context, caller, async (tx, log) => {
     const earlier = await findEmployee(tx, companyId, id);
     if (earlier) return earlier;
-    const employee = {
-      id,
-      companyId,
-      department: "",
-      desk: "",
-      email: null,
-      staffNo: null,
-      active: true,
-      archived: false,
-      ...input,
-    };
+    const employee = newEmployee(companyId, id, input);
     await saveEmployees(tx, companyId, [employee]);
     await log("Added employee", employee);
     return employee;
@@ -79,14 +71,7 @@ export function addLocation(
     const earlier = await findLocation(tx, companyId, id);
     if (earlier) return earlier;
     const site = await getSite(tx, companyId, input.siteId ?? caller.site.id);
-    const location: StorageLocation = {
-      id,
-      size: "M",
-      chilled: false,
-      archived: false,
-      ...input,
-      siteId: site.id,
-    };
+    const location = newLocation(site.id, id, input);
     await saveLocations(tx, companyId, [location]);
     await log("Added location", { id, name: binName(location) });
     return location;

@@ -1,11 +1,10 @@
 import {
   type Employee,
+  type EmployeeQuery,
   foldName,
   type Page,
-  type searchQuerySchema,
   searchWords,
 } from "@handtrail/domain";
-import type { z } from "zod";
 import { bulkWriter, type Columns, selectList } from "../db/columns";
 import type { Sql } from "../db/database";
 import { explainTaken } from "../db/faults";
@@ -53,16 +52,39 @@ export async function findEmployee(
   return employee;
 }
 
+/** Everyone who has not been deleted. */
+export function wholeDirectory(
+  sql: Sql,
+  companyId: string,
+  lock?: "FOR NO KEY UPDATE",
+): Promise<Employee[]> {
+  return sql.rows(
+    `SELECT ${EMPLOYEE_FIELDS} FROM employees WHERE company_id = $1 AND NOT archived
+     ORDER BY search_text, id ${lock ?? ""}`,
+    [companyId],
+  );
+}
+
+const STANDINGS = {
+  listed: "NOT archived",
+  active: "NOT archived AND active",
+  inactive: "NOT archived AND NOT active",
+  deleted: "archived AND NOT active AND NOT erased",
+};
+
 export async function listEmployees(
   sql: Sql,
   companyId: string,
-  request: z.infer<typeof searchQuerySchema>,
+  request: EmployeeQuery,
 ): Promise<Page<Employee>> {
+  const { query, standing = "listed" } = request;
   const { bind, values } = new Bindings();
   const keyset = alphabetical(request, bind, "search_text", searchTextOf);
   const conditions = allOf(
-    `company_id = ${bind(companyId)} AND NOT archived`,
-    request.query && holdsWords("search_text", searchWords(request.query), bind),
+    `company_id = ${bind(companyId)} AND ${STANDINGS[standing]}`,
+    query &&
+      `(${holdsWords("search_text", searchWords(query), bind)}
+        OR staff_no = ${bind(query)} OR email = ${bind(query.toLowerCase())})`,
     keyset.beyond,
   );
   return keyset.page(

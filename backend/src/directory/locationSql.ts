@@ -50,6 +50,17 @@ export async function findLocation(
   return location;
 }
 
+export function locationsAt(
+  sql: Sql,
+  companyId: string,
+  siteId: string,
+): Promise<StorageLocation[]> {
+  return sql.rows(
+    `SELECT ${LOCATION_FIELDS} FROM locations WHERE company_id = $1 AND site_id = $2 AND NOT archived`,
+    [companyId, siteId],
+  );
+}
+
 export const locationQuerySchema = searchQuerySchema.extend({ siteId: idField.optional() });
 
 export async function listLocations(

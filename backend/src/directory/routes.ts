@@ -1,24 +1,36 @@
 import {
+  binLabelQuerySchema,
+  binRangeSchema,
   employeeInputSchema,
+  employeeQuerySchema,
   employeeSchema,
   found,
+  generatedBinsSchema,
+  importProgressSchema,
+  importQuerySchema,
+  importReportSchema,
+  LIMITS,
   locationInputSchema,
   locationSchema,
   pageOf,
-  searchQuerySchema,
 } from "@handtrail/domain";
 import { route } from "../http/route";
+import { sendPdf } from "../pdf/document";
+import { binLabels } from "./binLabels";
 import { addEmployee, addLocation, changeEmployee, changeLocation } from "./directory";
 import { findEmployee, listEmployees } from "./employeeSql";
+import { generateBins } from "./generateBins";
+import { importEmployees } from "./import/importEmployees";
+import { importProgress } from "./import/progress";
 import { findLocation, listLocations, locationQuerySchema } from "./locationSql";
 
 export const directoryRoutes = [
   route({
     method: "get",
     path: "/employees",
-    summary: "List employees, by name or department",
+    summary: "List employees, by name, department, staff number or email",
     access: "directory",
-    query: searchQuerySchema,
+    query: employeeQuerySchema,
     reply: pageOf(employeeSchema),
     handle: ({ context, caller, query }) => listEmployees(context.db, caller.company.id, query),
   }),
@@ -58,6 +70,43 @@ export const directoryRoutes = [
     reply: employeeSchema,
     handle: ({ context, caller, id }) =>
       changeEmployee(context, caller, id, { active: false, archived: true }),
+  }),
+  route({
+    method: "post",
+    path: "/employees/import",
+    summary: "Import employees from a CSV or xlsx file: every row, or none",
+    access: "admin",
+    uploadLimit: LIMITS.importBytes,
+    query: importQuerySchema,
+    reply: importReportSchema,
+    handle: ({ context, caller, file, query }) => importEmployees(context, caller, file, query),
+  }),
+  route({
+    method: "get",
+    path: "/employees/import",
+    summary: "How far the company's running import has come",
+    access: "admin",
+    reply: importProgressSchema,
+    handle: ({ context, caller }) => importProgress(context.db, caller.company.id),
+  }),
+  route({
+    method: "post",
+    path: "/locations/generate",
+    summary: "Add every bin in ranges of zones, shelves and bins",
+    access: "admin",
+    body: binRangeSchema,
+    reply: generatedBinsSchema,
+    handle: ({ context, caller, body }) => generateBins(context, caller, body),
+  }),
+  route({
+    method: "get",
+    path: "/locations/labels",
+    summary: "Sheets of barcode labels for a site's bins",
+    access: "admin",
+    query: binLabelQuerySchema,
+    reply: "application/pdf",
+    handle: async ({ context, caller, query, response }) =>
+      sendPdf(response, "bin-labels.pdf", await binLabels(context, caller, query)),
   }),
   route({
     method: "get",

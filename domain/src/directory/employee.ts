@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { emailField, lineField, nameField, optionalField } from "../fields";
+import { emailField, lineField, nameField, optionalField, searchQuerySchema } from "../fields";
 
 export const employeeSchema = z
   .object({
@@ -26,6 +26,19 @@ export const employeeInputSchema = z.object({
   active: z.boolean().optional(),
 });
 export type EmployeeInput = z.infer<typeof employeeInputSchema>;
+
+export const employeeQuerySchema = searchQuerySchema.extend({
+  standing: z
+    .enum(["active", "inactive", "deleted"])
+    .optional()
+    .describe("Everyone who is not deleted, if left out."),
+});
+export type EmployeeQuery = z.infer<typeof employeeQuerySchema>;
+
+export function newEmployee(companyId: string, id: string, input: EmployeeInput): Employee {
+  const { name, department = "", desk = "", email = null, staffNo = null, active = true } = input;
+  return { id, companyId, name, department, desk, email, staffNo, active, archived: false };
+}
 
 export function takesParcels(employee: Employee): boolean {
   return employee.active && !employee.archived;

@@ -33,12 +33,28 @@ export const locationInputSchema = z.object({
 });
 export type LocationInput = z.infer<typeof locationInputSchema>;
 
-export function binName({
-  zone,
-  shelf,
-  bin,
-}: Pick<StorageLocation, "zone" | "shelf" | "bin">): string {
+export function newLocation(siteId: string, id: string, input: LocationInput): StorageLocation {
+  const { zone, shelf, bin, size = "M", chilled = false } = input;
+  return { id, siteId, zone, shelf, bin, size, chilled, archived: false };
+}
+
+export type BinPlace = Pick<StorageLocation, "zone" | "shelf" | "bin">;
+
+export function binName({ zone, shelf, bin }: BinPlace): string {
   return `${zone}-${shelf}-${bin}`;
+}
+
+const { compare } = new Intl.Collator("en", { numeric: true });
+
+/** For `sort`: shelf 10 comes after shelf 9. */
+export function inShelfOrder(a: BinPlace, b: BinPlace): number {
+  return compare(binName(a), binName(b));
+}
+
+export function findBins(bins: StorageLocation[], query: string): StorageLocation[] {
+  const plain = (text: string): string => text.trim().toLowerCase().replace(/\s+/g, "-");
+  const sought = plain(query);
+  return bins.filter((bin) => plain(binName(bin)).includes(sought));
 }
 
 // The colon keeps a bin's barcode from ever being taken for a tracking number.
