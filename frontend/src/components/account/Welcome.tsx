@@ -9,24 +9,31 @@ import { column, corner, font, palette, space } from "../../../constants/tokens"
 export function Welcome({
   title,
   line,
+  low,
   children,
 }: {
   title: string;
   line: string;
+  /** Only the name in the band, to leave room for the camera and the keyboard. */
+  low?: boolean;
   children?: ReactNode;
 }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
       <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
-        <View style={[styles.band, { paddingTop: top + 56 }]}>
+        <View
+          style={[styles.band, low && styles.lowBand, { paddingTop: top + (low ? space.lg : 56) }]}
+        >
           <View style={[styles.circle, styles.largeCircle]} />
           <View style={[styles.circle, styles.smallCircle]} />
-          <View style={styles.ring} aria-hidden>
-            <Image source={mark} alt="" accessibilityLabel="" style={styles.mark} />
-          </View>
+          {!low && (
+            <View style={styles.ring} aria-hidden>
+              <Image source={mark} alt="" accessibilityLabel="" style={styles.mark} />
+            </View>
+          )}
           <Text style={styles.name}>Handtrail</Text>
-          <Text style={styles.promise}>Every parcel, from door to signature</Text>
+          {!low && <Text style={styles.promise}>Every parcel, from door to signature</Text>}
         </View>
         <View style={[styles.card, { paddingBottom: bottom }]}>
           <View style={styles.content}>
@@ -52,6 +59,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: palette.tealDark,
   },
+  lowBand: { paddingBottom: space.xl + space.lg },
   circle: { position: "absolute", borderRadius: corner.pill, backgroundColor: palette.sheen },
   largeCircle: { width: 220, height: 220, top: -80, right: -60 },
   smallCircle: { width: 160, height: 160, bottom: -50, left: -50 },
