@@ -1,4 +1,4 @@
-import { SECOND } from "@handtrail/domain";
+import { type PhoneSetup, phoneSetupSchema, SECOND } from "@handtrail/domain";
 import { z } from "zod";
 import type { Endpoint } from "./backend";
 
@@ -27,3 +27,5 @@ export const serverHealth: Endpoint<unknown> = {
   reply: z.object({ status: z.literal("ok") }),
   patience: 8 * SECOND,
 };
+
+export const phoneSetup: Endpoint<PhoneSetup> = { path: "/setup/phone", reply: phoneSetupSchema };

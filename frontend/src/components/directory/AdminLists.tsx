@@ -1,6 +1,11 @@
-import { binName, type Employee, type StorageLocation, whereabouts } from "@handtrail/domain";
+import {
+  binName,
+  type Employee,
+  findBins,
+  type StorageLocation,
+  whereabouts,
+} from "@handtrail/domain";
 import { type ReactNode, useState } from "react";
-import { findBins } from "../../services/bins";
 import { findEmployees } from "../../services/directorySearch";
 import { useBins } from "../../store/bins";
 import { useEmployeeEditor, useLocationEditor } from "../../store/directory";

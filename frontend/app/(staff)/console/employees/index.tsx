@@ -1,0 +1,1 @@
+export { EmployeesPage as default } from "../../../../src/components/console/setup/EmployeesPage";
