@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from "@handtrail/domain";
 import { describe, expect, test } from "vitest";
-import { codesIn, openCounter, someMobile } from "../../test/support/counter";
+import { codesIn, connectGateway, openCounter, someMobile } from "../../test/support/counter";
 import { eventually } from "../../test/support/mailbox";
 import { freePort } from "../../test/support/server";
 import { apiClient, ok } from "../../test/support/staff";
@@ -270,6 +270,31 @@ describe("the reminder", () => {
       status: "sent",
     });
     expect(await opens(token)).toBe(true);
+  });
+
+  test("is tried again after a busy gateway, but not after one that may have taken it", async () => {
+    const { order } = await counter.notified();
+    server.travel(12 * DAY);
+    gateway.answerWith = 503;
+    await server.drainJobs();
+    connectGateway(server, gateway, { SMS_TIMEOUT_SECONDS: 2 });
+    Object.assign(gateway, { answerWith: 202, hold: new Promise(() => undefined) });
+    await server.drainJobs();
+    await server.drainJobs();
+    expect(textsTo(order)).toHaveLength(2);
+    expect(fates(await counter.read(order))).toEqual(["sms failed", "sms sent"]);
+  });
+
+  test("is given up if its sender died", async () => {
+    const { order } = await counter.notified();
+    await server.context.db.rows(
+      `INSERT INTO notifications (company_id, notice_id, kind, channel, at, claimed_until)
+       VALUES ($1, $2, 'reminder', 'sms', now(), now())`,
+      [acme.id, order.noticeId],
+    );
+    server.travel(12 * DAY);
+    await server.drainJobs();
+    expect(fates(await counter.read(order))).toEqual(["sms failed", "sms sent"]);
   });
 
   test("is not sent after pickup, after the deadline, or for replaced codes", async () => {

@@ -205,7 +205,7 @@ test("a package received by itself joins its order", async ({ acme, counter, pho
   const order = await counter.receive();
   const loose = await acme.associate.receive({ module: "click_collect" });
   const page = await phone(acme.associate, { path: `/packages/${loose.id}` });
-  await tap(page, "Add to an order");
+  await tap(page, "Add to order");
   await typeNumber(page, order.orderNo, "Order number");
   await sees(page, "2 parcels");
   await expect

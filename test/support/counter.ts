@@ -14,8 +14,8 @@ export const codesIn = (words) => ({
 export const otherPin = (pin, by = 1) => String((Number(pin) + by) % 1e6).padStart(6, "0");
 
 /** Has a running server send its texts, through the real gateway code, to a local gateway. */
-export function connectGateway({ context }, gateway) {
-  context.texter = gatewayTexter({ ...context.settings, SMS_URL: gateway.url });
+export function connectGateway({ context }, gateway, settings = {}) {
+  context.texter = gatewayTexter({ ...context.settings, SMS_URL: gateway.url, ...settings });
 }
 
 /** A company's counter with one bin, worked over HTTP by its associate. */

@@ -12,4 +12,9 @@ export class NotSent extends Error {
   ) {
     super(message);
   }
+
+  /** After a time-out, the other server may have taken the message all the same. */
+  get inDoubt(): boolean {
+    return this.code === "ETIMEDOUT";
+  }
 }

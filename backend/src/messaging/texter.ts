@@ -34,8 +34,9 @@ function requestFor(address: string, settings: Settings, fields: Record<string, 
 }
 
 function unanswered(error: Error): never {
-  const what = error.name === "TimeoutError" ? "did not answer in time" : "could not be reached";
-  throw new NotSent(`The SMS gateway ${what}.`, true, faultCode(error.cause));
+  if (error.name === "TimeoutError")
+    throw new NotSent("The SMS gateway did not answer in time.", true, "ETIMEDOUT");
+  throw new NotSent("The SMS gateway could not be reached.", true, faultCode(error.cause));
 }
 
 /** Sends through whatever HTTP gateway the operator names. Null if they name none. */

@@ -13,6 +13,7 @@ import type { Sql } from "../db/database";
 import { enqueue, type Job } from "../jobs/queue";
 import { perform, writing } from "../sync/writePath";
 import {
+  abandonInterrupted,
   claimMessages,
   type Dispatch,
   dispatchSchema,
@@ -105,6 +106,7 @@ async function begin(
   // Two sets of codes that wait out the same outage must not both reach the customer.
   const reason = whyDead(standing, now) ?? (!isReminder && later.includes("queued") && REPLACED);
   if (isReminder && !reason) await queueMessages(tx, dispatch, sentBy, now);
+  if (isReminder) await abandonInterrupted(tx, dispatch, now);
   const channels = await claimMessages(tx, dispatch, now);
   if (!reason) return { ...standing, channels };
   for (const channel of channels)

@@ -50,6 +50,15 @@ export async function claimMessages(sql: Sql, dispatch: Dispatch, now: Date): Pr
   return claimed.map(({ channel }) => channel).sort();
 }
 
+/** Gives up the messages whose sender died, since they may have gone. */
+export async function abandonInterrupted(sql: Sql, dispatch: Dispatch, now: Date): Promise<void> {
+  await sql.rows(
+    `UPDATE notifications SET status = 'failed', reason = 'Sending was interrupted.', claimed_until = NULL
+     WHERE ${ITS_ROWS} AND claimed_until <= $4`,
+    [...keyOf(dispatch), now],
+  );
+}
+
 export async function keepResult(
   sql: Sql,
   dispatch: Dispatch,

@@ -55,8 +55,13 @@ export async function sendMessage(
     return { channel, status: "sent", reason: null };
   } catch (error) {
     context.log.warn({ err: error, channel, orderId: message.order.id }, "message not sent");
-    const { message: reason, passing } =
-      error instanceof NotSent ? error : new NotSent("The message could not be made.", true);
-    return { channel, status: passing && !lastTry ? "queued" : "failed", reason };
+    const {
+      message: reason,
+      passing,
+      inDoubt,
+    } = error instanceof NotSent ? error : new NotSent("The message could not be made.", true);
+    // Codes had better arrive twice than never. For a reminder it is the other way round.
+    const again = passing && !lastTry && (!inDoubt || message.encryptedCodes);
+    return { channel, status: again ? "queued" : "failed", reason };
   }
 }

@@ -15,11 +15,14 @@ export function OrderPill({ order }: { order: Order }): ReactNode {
   return <Pill label={STATUS_NAMES[order.status]} tone={STATUS_LOOKS[order.status].tone} />;
 }
 
+interface OrderRowProps extends Partial<ComponentProps<typeof Row>> {
+  order: Order;
+  /** Shows the number's last digits, to tell two customers of one name apart. */
+  withPhone?: boolean;
+}
+
 /** Opens the order, unless it is told to do something else. */
-export function OrderRow({
-  order,
-  ...row
-}: { order: Order } & Partial<ComponentProps<typeof Row>>): ReactNode {
+export function OrderRow({ order, withPhone, ...row }: OrderRowProps): ReactNode {
   const view = useWorkView();
   const parcels = parcelsOfOrder(view.ledger, order.id);
   const bins = new Set(parcels.flatMap((parcel) => binOf(parcel, view.ledger) ?? []));
@@ -31,6 +34,7 @@ export function OrderRow({
       title={order.customerName}
       facts={[
         order.orderNo,
+        withPhone && order.customerPhone && `phone …${order.customerPhone.slice(-4)}`,
         parcels.length > 1 && `${parcels.length} parcels`,
         [...bins].join(", "),
         timeAgo(order.finishedAt ?? order.createdAt),

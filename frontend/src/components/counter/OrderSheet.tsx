@@ -20,7 +20,9 @@ export function OrderSheet({ title, orders, onPick, onClose }: OrderSheetProps):
       searchLabel="Name, order number or phone"
       onClose={onClose}
       find={(query) => findOrders(orders, query)}
-      row={(order) => <OrderRow order={order} onPress={() => (onClose(), onPick(order))} />}
+      row={(order) => (
+        <OrderRow withPhone order={order} onPress={() => (onClose(), onPick(order))} />
+      )}
       blank={() => (
         <Blank
           icon="bag-handle-outline"

@@ -1,7 +1,7 @@
 import { attemptsLeft, countOf, isLocked, type Order, type Parcel } from "@handtrail/domain";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { Text } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { font } from "../../../constants/tokens";
 import { clockTime } from "../../lib/times";
 import { type OrderFile, useOrderFile } from "../../store/order";
@@ -39,7 +39,7 @@ export function OrderFacts({ order }: { order: Order }): ReactNode {
         )}
         {view.isPending(order.id) && <PendingPill />}
       </PillRow>
-      <Text selectable style={[font.line, { lineHeight: 20 }]}>
+      <Text selectable style={styles.lines}>
         {lines.filter(Boolean).join("\n")}
       </Text>
     </Card>
@@ -108,3 +108,7 @@ export function OrderStory({ id, onOpenParcel }: ParcelOpener & { id: string }):
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { ...font.line, lineHeight: 20 },
+});

@@ -102,7 +102,7 @@ export function PickupDesk(): ReactNode {
             {picked.customerName}
           </Text>
         }
-        facts={[picked.orderNo, !obstacle && `${countOf(attemptsLeft(picked), "attempt")} left`]}
+        facts={[!obstacle && `${countOf(attemptsLeft(picked), "attempt")} left`, picked.orderNo]}
         end={<Text style={font.link}>Change</Text>}
         onPress={() => setChoosing(true)}
       />
