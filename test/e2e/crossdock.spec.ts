@@ -11,7 +11,10 @@ const tally = (page, name) => page.getByRole("group", { name });
 const alert = (page, words) => page.getByRole("alert").filter({ hasText: words });
 const choose = (page, name, label) => page.getByRole("combobox", { name }).selectOption({ label });
 
-test("Acceptance 10: a closed master ships with its children, and its label goes to the print dialog", async ({ acme, phone }) => {
+test("Acceptance 10: a closed master ships with its children, and its label goes to the print dialog", async ({
+  acme,
+  phone,
+}) => {
   const dan = dockHand(acme.dock);
   await dan.receive({ trackingNo: "CTN-0001", weightKg: 12.5 });
   const page = await phone(dan);
@@ -37,7 +40,10 @@ test("Acceptance 10: a closed master ships with its children, and its label goes
   await tap(page, "Ship and print label");
   await expect.poll(() => printed.length).toBe(1);
   expect((await pdfBarcodes(printed[0])).at(-1).text).toBe("PAL-10");
-  expect((await ok(dan.get("/packages"))).items.map(({ status }) => status)).toEqual(["shipped", "shipped"]);
+  expect((await ok(dan.get("/packages"))).items.map(({ status }) => status)).toEqual([
+    "shipped",
+    "shipped",
+  ]);
 
   await tap(page, "Print label");
   await expect.poll(() => printed[1]?.equals(printed[0])).toBe(true);
@@ -46,7 +52,10 @@ test("Acceptance 10: a closed master ships with its children, and its label goes
   expect(await pdfText(printed[2])).toContain("CTN-0001");
 });
 
-test("Acceptance 11: a closed master turns a new carton away, until it is reopened", async ({ acme, phone }) => {
+test("Acceptance 11: a closed master turns a new carton away, until it is reopened", async ({
+  acme,
+  phone,
+}) => {
   const dan = dockHand(acme.dock);
   const master = await dan.loadAndClose(["CTN-0001"], { reference: "PAL-11" });
   const page = await phone(dan, at(master));
@@ -60,7 +69,10 @@ test("Acceptance 11: a closed master turns a new carton away, until it is reopen
   await expect(tally(page, "2 cartons")).toBeVisible();
 });
 
-test("60 cartons go on by hand scanner with no tap, and wrong ones are not lost among them", async ({ acme, phone }) => {
+test("60 cartons go on by hand scanner with no tap, and wrong ones are not lost among them", async ({
+  acme,
+  phone,
+}) => {
   const dan = dockHand(acme.dock);
   await dan.load(["TAKEN-01"]);
   const master = await dan.load([]);
@@ -76,12 +88,19 @@ test("60 cartons go on by hand scanner with no tap, and wrong ones are not lost 
   await tap(page, "Remove");
   await expect(tally(page, "59 cartons")).toBeVisible();
   for (const target of await page.getByRole("button").all())
-    expect((await target.boundingBox()).height, await target.innerText()).toBeGreaterThanOrEqual(56);
+    expect((await target.boundingBox()).height, await target.innerText()).toBeGreaterThanOrEqual(
+      56,
+    );
 });
 
-test("a closed parcel's number, and a carton that was left behind, can go on all the same", async ({ acme, phone }) => {
+test("a closed parcel's number, and a carton that was left behind, can go on all the same", async ({
+  acme,
+  phone,
+}) => {
   const dan = dockHand(acme.dock);
-  await ok(dan.event(await dan.receive({ trackingNo: "OLD-0001" }), "closed", { closedReason: "lost" }));
+  await ok(
+    dan.event(await dan.receive({ trackingNo: "OLD-0001" }), "closed", { closedReason: "lost" }),
+  );
   await dan.ship(["LEFT-0001"]);
   const page = await phone(dan, at(await dan.load([])));
   await typeNumber(page, "OLD-0001");
@@ -92,7 +111,11 @@ test("a closed parcel's number, and a carton that was left behind, can go on all
   await expect(tally(page, "2 cartons")).toBeVisible();
 });
 
-test("the printed label opens the master at the next site, where short and extra cartons are recorded", async ({ acme, phone, server }) => {
+test("the printed label opens the master at the next site, where short and extra cartons are recorded", async ({
+  acme,
+  phone,
+  server,
+}) => {
   await setGs1Prefix(server, acme, "5012345");
   const [dan, lee] = [dockHand(acme.dock), await dockAt(acme, "Leeds")];
   const master = await dan.loadAndClose(["CTN-0001", "CTN-0002"]);
@@ -120,7 +143,11 @@ test("the printed label opens the master at the next site, where short and extra
   expect(await dan.read(master)).toMatchObject({ shortCount: 1, extraCount: 1 });
 });
 
-test("a pallet that was addressed elsewhere can be found by its SSCC and accepted whole", async ({ acme, phone, server }) => {
+test("a pallet that was addressed elsewhere can be found by its SSCC and accepted whole", async ({
+  acme,
+  phone,
+  server,
+}) => {
   await setGs1Prefix(server, acme, "5012345");
   const { sscc } = await dockHand(acme.dock).ship(["CTN-0001", "CTN-0002"]);
   const page = await phone(await dockAt(acme, "Leeds"));
@@ -136,7 +163,10 @@ test("a pallet that was addressed elsewhere can be found by its SSCC and accepte
   await expect(page.getByRole("radio", { name: "To consolidate: 2" })).toBeVisible();
 });
 
-test("offline, consolidating and labels are blocked with a message, and what was typed stays", async ({ acme, phone }) => {
+test("offline, consolidating and labels are blocked with a message, and what was typed stays", async ({
+  acme,
+  phone,
+}) => {
   const dan = dockHand(acme.dock);
   const master = await dan.load(["CTN-0001"]);
   const page = await phone(dan, { ...at(master), camera: false });

@@ -27,7 +27,7 @@ async function allocateSscc(tx: Sql, { company }: Caller): Promise<string | unde
 
 /** Ships a closed master and fixes what its label says. One that has shipped is left as it is. */
 export function shipMaster(
-  context: Pick<Context, "db" | "clock">,
+  context: Pick<Context, "db" | "clock" | "keys">,
   caller: Caller,
   masterId: string,
   leg: NextLeg,

@@ -1,4 +1,4 @@
-import type { Lookup } from "../ledger/table";
+import type { LedgerView } from "../ledger/ledger";
 import { refuse } from "../refusal";
 import { gs1CheckDigit } from "../scan/checkDigits";
 import { bareScan, compactNumber } from "../scan/readScan";
@@ -27,10 +27,7 @@ export function readMasterLabel(raw: string): { reference: string; sscc: string 
   return { reference, sscc: /^(?:00)?(\d{18})$/.exec(reference)?.[1] };
 }
 
-export function masterOnLabel(
-  { masters }: { masters: Lookup<Master, "reference" | "sscc"> },
-  raw: string,
-): Master | undefined {
+export function masterOnLabel({ masters }: LedgerView, raw: string): Master | undefined {
   const { reference, sscc } = readMasterLabel(raw);
   return [
     ...(sscc ? masters.where("sscc", sscc) : []),
