@@ -55,3 +55,22 @@ export const BINS: LocationInput[] = ["A", "B", "COLD", "MAIL"].flatMap((zone) =
     })),
   ),
 );
+
+export const CUSTOMERS = [
+  "Hannah Price",
+  "Idris Bello",
+  "Megan Doyle",
+  "Luca Ferraro",
+  "Aisha Rahman",
+  "Peter Novak",
+  "Ellie Shaw",
+  "Kwame Mensah",
+  "Rosa Jiménez",
+  "Oliver Grant",
+  "Mei Lin",
+  "Sam Whitaker",
+  "Freya Moss",
+  "Tariq Aziz",
+  "Bethan Rees",
+  "Jonas Keller",
+];

@@ -7,6 +7,8 @@ import { insertUser } from "../../backend/src/company/users";
 import type { Context } from "../../backend/src/context";
 import { addEmployee, addLocation } from "../../backend/src/directory/directory";
 import { BINS, EMPLOYEES, LOGINS } from "./cast";
+import { counterWeek } from "./counterWeek";
+import { dockWeek } from "./dockWeek";
 import { mailroomWeek } from "./mailroomWeek";
 import { Stage } from "./stage";
 
@@ -45,9 +47,9 @@ export async function seedDemo(real: Context): Promise<void> {
   const hire = async (person: Person, role: Role, siteId = admin.site.id): Promise<Caller> =>
     asCaller(await insertUser(db, admin.company.id, { ...person, role, siteId }));
   const clerk = await hire(LOGINS.clerk, "clerk");
-  await hire(LOGINS.associate, "associate");
-  await hire(LOGINS.dock, "dock");
-  await hire(LOGINS.depot, "dock", depot.id);
+  const associate = await hire(LOGINS.associate, "associate");
+  const dock = await hire(LOGINS.dock, "dock");
+  const nextDock = await hire(LOGINS.depot, "dock", depot.id);
 
   const employees = await Promise.all(
     EMPLOYEES.map((each) => addEmployee(stage.context, admin, randomUUID(), each)),
@@ -61,4 +63,10 @@ export async function seedDemo(real: Context): Promise<void> {
     employees,
     bins.filter(({ zone }) => zone === "MAIL"),
   );
+  await counterWeek(
+    stage,
+    associate,
+    bins.filter(({ zone }) => zone !== "MAIL"),
+  );
+  await dockWeek(stage, dock, nextDock);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Text } from "react-native";
 import { font } from "../../constants/tokens";
 import type { Question } from "../store/prompts";
+import { GlovedContext } from "../store/target";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 
@@ -18,7 +19,8 @@ export function QuestionDialog({
       title={title}
       onClose={() => onAnswer(false)}
       footer={
-        <>
+        // A question may come up on the dock.
+        <GlovedContext value>
           <Button grow look="outline" label={cancel} onPress={() => onAnswer(false)} />
           <Button
             grow
@@ -26,7 +28,7 @@ export function QuestionDialog({
             label={confirm}
             onPress={() => onAnswer(true)}
           />
-        </>
+        </GlovedContext>
       }
     >
       <Text style={font.body}>{message}</Text>
