@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, Text, View } from "react-native";
 import { corner, font, lift, palette, space } from "../../constants/tokens";
+import { useFocusReturn } from "../hooks/useFocusReturn";
 import { ButtonRow } from "./Button";
 import { Notice } from "./Notice";
 
@@ -16,6 +17,7 @@ interface DialogProps {
 
 /** Stands over everything while it is rendered. */
 export function Dialog({ title, onClose, footer, fault, children }: DialogProps): ReactNode {
+  useFocusReturn();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
