@@ -21,6 +21,8 @@ const MOST_FAULTS = 5;
 const BATCH_CHARACTERS = LIMITS.jsonBytes / 4;
 /** So that a long queue of signed deliveries shows progress on a weak signal. */
 const BATCH_UPLOADS = 20;
+/** A batch of this many does not fail for its length. */
+const SMALL_BATCH = 15;
 
 const IMAGE_GONE: Problem = {
   status: 410,
@@ -193,9 +195,9 @@ export class Dispatcher {
   }
 
   private async batchFailed(batch: OutboxItem[], error: unknown): Promise<void> {
-    // A weak signal, a busy server or a strict proxy may still take half of it.
-    this.batchSize = Math.ceil(batch.length / 2);
     const tooLarge = statusOf(error) === 413;
+    // A weak signal, a busy server or a strict proxy may still take half of it.
+    this.batchSize = Math.max(Math.ceil(batch.length / 2), tooLarge ? 1 : SMALL_BATCH);
     if (tooLarge && batch.length > 1) return;
     // Work taken over from a user who is active again must not hold up the admin's own.
     if (!isFinal(error) || !(tooLarge || batch[0]?.onBehalfOf)) return this.tryLater(batch, error);
