@@ -164,6 +164,27 @@ test("with several waiting, the order is picked by the phone's last digits, and 
   await expect(page.getByText(/^[AF]-1-1$/)).toHaveText(["F-1-1", "A-1-1"]);
 });
 
+test("a hand scanner picks an order by its number, and reads a QR code into the open list", async ({
+  acme,
+  counter,
+  phone,
+}) => {
+  const [{ order }, tom] = [
+    await counter.notified(),
+    await counter.notified({ customerName: "Tom Okafor" }),
+  ];
+  const page = await phone(acme.associate, { camera: false });
+  await tile(page, "Waiting: 2").waitFor();
+  await tap(page, "Pickup");
+  await button(page, "Enter a PIN").waitFor();
+  await wedge(page, order.orderNo);
+  await tap(page, /^Maya Chen/);
+  await field(page, "Name, order number or phone").click();
+  await wedge(page, pickupCode(tom.token));
+  await sees(page, "This code is for another order than the one you picked.");
+  await sees(page, "Tom Okafor");
+});
+
 test("an order is received, given a second parcel, shelved and relocated", async ({
   acme,
   counter,

@@ -12,9 +12,9 @@ import {
   type Parcel,
   type ParcelEvent,
   parcelsOfOrder,
-  SECOND,
 } from "@handtrail/domain";
 import { orderCalls } from "../api/orders";
+import { withPatience } from "./lookUp";
 import type { Shift } from "./shift";
 
 /** Shows the server's answer at once, without waiting for the change feed. */
@@ -29,13 +29,11 @@ async function fetchByNumber(shift: Shift, orderNo: string): Promise<void> {
   if (latest) await keepOrder(shift, await shift.backend.call(orderCalls.detail(latest.id)));
 }
 
-/** The order with a number. The server gets a second to add one that the phone does not hold. */
+/** The order with a number. The server gets a moment to add one that the phone does not hold. */
 export async function lookUpOrder(shift: Shift, orderNo: string): Promise<Order | undefined> {
   const held = (): Order | undefined => orderByNumber(shift.view.get().ledger, orderNo);
-  if (!held() && !shift.courier.link.get().offline) {
-    const giveUp = new Promise((resolve) => setTimeout(resolve, SECOND));
-    await Promise.race([fetchByNumber(shift, orderNo).catch(() => undefined), giveUp]);
-  }
+  if (!held() && !shift.courier.link.get().offline)
+    await withPatience(() => fetchByNumber(shift, orderNo));
   return held();
 }
 

@@ -1,10 +1,8 @@
 import { refuse } from "@handtrail/domain";
 import { type ReactNode, useRef } from "react";
-import { useTask } from "../../hooks/useTask";
 import { goBack } from "../../lib/navigation";
 import { usePrompts } from "../../store/prompts";
 import { useShift } from "../../store/shift";
-import { Button } from "../Button";
 import type { ScannedLabel } from "../scan/answerLabel";
 import type { OrderProps } from "./onOrder";
 import { ParcelLabelScan } from "./ParcelLabelScan";
@@ -27,19 +25,5 @@ export function AddParcel({ order }: OrderProps): ReactNode {
     toast("Parcel added");
     goBack();
   }
-  const unlabelled = useTask(add);
-  return (
-    <ParcelLabelScan
-      title={`Add a parcel to ${order.orderNo}`}
-      onLabel={add}
-      footer={
-        <Button
-          look="outline"
-          label="It has no label"
-          busy={unlabelled.busy}
-          onPress={unlabelled.run}
-        />
-      }
-    />
-  );
+  return <ParcelLabelScan title={`Add a parcel to ${order.orderNo}`} onLabel={add} />;
 }

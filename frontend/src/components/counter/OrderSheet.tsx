@@ -9,15 +9,18 @@ interface OrderSheetProps {
   title: string;
   orders: Order[];
   onPick(order: Order): void;
+  /** Takes what a hand scanner types into the search box. */
+  onScan?(raw: string): unknown;
   onClose(): void;
 }
 
-export function OrderSheet({ title, orders, onPick, onClose }: OrderSheetProps): ReactNode {
+export function OrderSheet({ title, orders, onPick, onScan, onClose }: OrderSheetProps): ReactNode {
   return (
     <PickerSheet
       typeFirst
       title={title}
       searchLabel="Name, order number or phone"
+      onScan={onScan}
       onClose={onClose}
       find={(query) => findOrders(orders, query)}
       row={(order) => (

@@ -1,21 +1,53 @@
+import { isClosed } from "@handtrail/domain";
 import type { ComponentProps, ReactNode } from "react";
+import { useTask } from "../../hooks/useTask";
+import { lookUpNumber } from "../../services/lookUp";
+import { useShift } from "../../store/shift";
+import { Button } from "../Button";
 import { answerLabel, type ScannedLabel } from "../scan/answerLabel";
 import { type ScanAnswer, Scanner } from "../scan/Scanner";
 import { Screen } from "../Screen";
 
-interface ParcelLabelScanProps extends Omit<ComponentProps<typeof Screen>, "children"> {
-  /** What it throws is shown as the scan's refusal. */
-  onLabel(label: ScannedLabel): unknown;
+interface ParcelLabelScanProps extends Pick<ComponentProps<typeof Screen>, "title" | "onBack"> {
+  /** Gets nothing for a parcel without a label. What it throws is shown as a refusal. */
+  onLabel(label?: ScannedLabel): unknown;
 }
 
-/** A screen that reads one parcel's label. */
+/** A screen that reads the label of one of an order's parcels. */
 export function ParcelLabelScan({ onLabel, ...screen }: ParcelLabelScanProps): ReactNode {
-  async function accept(label: ScannedLabel): Promise<ScanAnswer> {
+  const shift = useShift();
+
+  async function take(label?: ScannedLabel): Promise<ScanAnswer> {
     await onLabel(label);
     return { signal: "good" };
   }
+  const unlabelled = useTask(take);
+
+  async function accept(label: ScannedLabel): Promise<ScanAnswer> {
+    const twin = await lookUpNumber(shift, label.trackingNo);
+    if (!twin || !isClosed(twin)) return take(label);
+    return {
+      signal: "duplicate",
+      message: "This number belongs to a closed parcel.",
+      offer: {
+        label: "New parcel, same number",
+        take: () => take({ ...label, reuseNumber: true }),
+      },
+    };
+  }
+
   return (
-    <Screen {...screen}>
+    <Screen
+      {...screen}
+      footer={
+        <Button
+          look="outline"
+          label="It has no label"
+          busy={unlabelled.busy}
+          onPress={unlabelled.run}
+        />
+      }
+    >
       <Scanner label="Tracking number" onScan={(scan) => answerLabel(scan, accept)} />
     </Screen>
   );

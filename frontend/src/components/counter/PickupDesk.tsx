@@ -2,6 +2,7 @@ import {
   attemptsLeft,
   bareScan,
   countOf,
+  orderNoField,
   type PickupMatch,
   pickupObstacle,
   readPickupCode,
@@ -9,7 +10,7 @@ import {
   refuse,
 } from "@handtrail/domain";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Text } from "react-native";
 import { font } from "../../../constants/tokens";
 import { goBack } from "../../lib/navigation";
@@ -19,7 +20,7 @@ import { useOffline, useShift, useWorkView } from "../../store/shift";
 import { Button } from "../Button";
 import { Notice } from "../Notice";
 import { Row } from "../Row";
-import { type Scan, type ScanAnswer, Scanner } from "../scan/Scanner";
+import { type Scan, type ScanAnswer, Scanner, type ScanTaker } from "../scan/Scanner";
 import { Screen } from "../Screen";
 import { OrderSheet } from "./OrderSheet";
 import { PinBox } from "./PinBox";
@@ -37,6 +38,7 @@ export function PickupDesk(): ReactNode {
   const [match, setMatch] = useState<PickupMatch & { qrToken?: string }>();
   const [spentToken, setSpentToken] = useState<string>();
   const [scanKey] = useState(shift.device.newId);
+  const scanner = useRef<ScanTaker>(null);
   useEffect(() => void shift.courier.syncNow(), [shift]);
 
   const open = view.orders().filter(({ finishedAt }) => !finishedAt);
@@ -58,11 +60,20 @@ export function PickupDesk(): ReactNode {
     else setMatch(await checkCode(shift, { pin: typed, orderId: picked?.id }));
   }
 
+  function pickByNumber(raw: string): ScanAnswer {
+    const orderNo = orderNoField.safeParse(raw).data;
+    const order = open.find((each) => each.orderNo === orderNo);
+    if (!order) return { signal: "refused", message: "That is not a pickup QR code." };
+    setChosenId(order.id);
+    return { signal: "good" };
+  }
+
   async function onScan({ raw }: Scan): Promise<ScanAnswer> {
+    const qrToken = readPickupCode(bareScan(raw));
+    if (!qrToken) return pickByNumber(raw);
+    setChoosing(false);
     try {
-      await checkQr(
-        readPickupCode(bareScan(raw)) || refuse("not_a_code", "That is not a pickup QR code."),
-      );
+      await checkQr(qrToken);
       return { signal: "good" };
     } catch (error) {
       const orderId = error instanceof Refusal && error.problem.details?.recordId;
@@ -137,12 +148,13 @@ export function PickupDesk(): ReactNode {
           />
         )}
         <Text style={font.strong}>Scan the QR code in the customer’s message.</Text>
-        <Scanner noTyping label="Pickup code" onScan={onScan} />
+        <Scanner ref={scanner} noTyping label="Pickup code" onScan={onScan} />
       </Screen>
       {choosing && (
         <OrderSheet
           title="Whose order?"
           orders={open}
+          onScan={(raw) => (setChoosing(false), scanner.current?.take({ raw }))}
           onPick={({ id }) => setChosenId(id)}
           onClose={() => setChoosing(false)}
         />

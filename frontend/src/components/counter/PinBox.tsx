@@ -7,6 +7,7 @@ import { explain, useTask } from "../../hooks/useTask";
 import { signalScan } from "../../lib/feedback";
 import { IconButton } from "../Button";
 import { TextBox } from "../Field";
+import { useScannableField } from "../scan/useScannableField";
 
 const WHOLE_PIN = new RegExp(`^\\d{${PIN_DIGITS}}$`);
 /** A hand scanner types faster than this, so the start of a barcode is never taken for a PIN. */
@@ -23,9 +24,10 @@ export function PinBox({ autoFocus, onEntry }: PinBoxProps): ReactNode {
   const [typed, setTyped] = useState("");
   const [fault, setFault] = useState<string>();
   const check = useTask(
-    async () => {
+    async (entry: string) => {
+      if (!entry.trim()) return;
       setFault(undefined);
-      await onEntry(typed);
+      await onEntry(entry);
       signalScan("good");
     },
     (error) => {
@@ -39,11 +41,16 @@ export function PinBox({ autoFocus, onEntry }: PinBoxProps): ReactNode {
   const latest = useLatest(check.run);
   useEffect(() => {
     if (!WHOLE_PIN.test(typed)) return;
-    const timer = setTimeout(() => latest.current(), LAST_KEY);
+    const timer = setTimeout(() => latest.current(typed), LAST_KEY);
     return () => clearTimeout(timer);
   }, [typed, latest]);
 
-  const submit = (): unknown => typed.trim() && check.run();
+  const typing = useScannableField({
+    value: typed,
+    onChangeText: setTyped,
+    onScan: check.run,
+    onEnter: check.run,
+  });
   return (
     <TextBox
       label="PIN"
@@ -51,10 +58,7 @@ export function PinBox({ autoFocus, onEntry }: PinBoxProps): ReactNode {
       placeholder={`Or enter the ${PIN_DIGITS}-digit PIN`}
       inputMode="numeric"
       autoFocus={autoFocus}
-      submitBehavior="submit"
-      value={typed}
-      onChangeText={setTyped}
-      onSubmitEditing={submit}
+      {...typing}
       error={fault}
       style={!!typed && styles.digits}
       end={
@@ -62,7 +66,7 @@ export function PinBox({ autoFocus, onEntry }: PinBoxProps): ReactNode {
           icon={check.busy ? "hourglass-outline" : "arrow-forward-circle"}
           label="Check PIN"
           color={palette.teal}
-          onPress={submit}
+          onPress={() => check.run(typed)}
         />
       }
     />

@@ -1,13 +1,6 @@
-import {
-  binName,
-  countOf,
-  isBinCode,
-  type Parcel,
-  readBinCode,
-  SIZE_NAMES,
-  type StorageLocation,
-} from "@handtrail/domain";
+import { binName, type Parcel, SIZE_NAMES, type StorageLocation } from "@handtrail/domain";
 import { type ReactNode, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { explain, useTask } from "../../hooks/useTask";
 import { goBack } from "../../lib/navigation";
 import { binLoads, type Goods, goodsOf, suggestBins } from "../../services/shelving";
@@ -16,15 +9,15 @@ import { usePrompts } from "../../store/prompts";
 import { useShift, useWorkView } from "../../store/shift";
 import { Blank } from "../Blank";
 import { Button } from "../Button";
-import { Card, Section } from "../Card";
+import { Section } from "../Card";
 import { optionsOf } from "../Chips";
-import { BinRow } from "../directory/BinRow";
 import { BinSheet } from "../directory/BinSheet";
 import { ChoiceBox, FieldRow } from "../Field";
-import { Notice } from "../Notice";
-import { type Scan, type ScanAnswer, Scanner } from "../scan/Scanner";
+import { answerBin, NOT_A_BIN } from "../scan/answerBin";
+import { type ScanAnswer, Scanner } from "../scan/Scanner";
 import { Screen } from "../Screen";
 import { Toggle } from "../Toggle";
+import { BinChoice } from "./BinChoice";
 import type { OrderProps } from "./onOrder";
 import { ShelfList } from "./ShelfList";
 
@@ -57,8 +50,6 @@ function BinStep({
   const goods = { ...goodsOf(moving), ...stated };
   const suggested = suggestBins(bins, loads, { ...goods, moving, staying });
   const bin = picked ?? suggested[0];
-  const offered =
-    bin && !suggested.some(({ id }) => id === bin.id) ? [bin, ...suggested] : suggested;
 
   const save = useTask(
     async (into: StorageLocation) => {
@@ -82,20 +73,10 @@ function BinStep({
     (error) => setFault(explain(error)),
   );
 
-  function pick(chosen: StorageLocation): void {
+  function pick(chosen: StorageLocation): ScanAnswer {
     setPicked(chosen);
     setFault(undefined);
-  }
-
-  function onScan({ raw }: Scan): ScanAnswer {
-    const scanned = readBinCode(raw, bins);
-    if (scanned) return (pick(scanned), { signal: "good" });
-    return {
-      signal: "refused",
-      message: isBinCode(raw)
-        ? "That bin is not in use at this site."
-        : "That is not a bin’s barcode.",
-    };
+    return { signal: "good" };
   }
 
   const toggle = ({ id }: Parcel): void =>
@@ -128,7 +109,12 @@ function BinStep({
           />
         }
       >
-        <Scanner compact noTyping label="Bin barcode" onScan={onScan} />
+        <Scanner
+          compact
+          noTyping
+          label="Bin barcode"
+          onScan={(scan) => answerBin(scan, bins, pick) ?? NOT_A_BIN}
+        />
         {candidates.length > 1 && (
           <ShelfList
             parcels={candidates}
@@ -140,45 +126,24 @@ function BinStep({
         )}
         <FieldRow>
           <ChoiceBox
-            hideLabel
             label="Size"
             options={optionsOf(SIZE_NAMES)}
             value={goods.size}
             onChange={(size) => setStated({ ...stated, size })}
           />
-          <Toggle
-            label="Chilled"
-            value={goods.chilled}
-            onChange={(chilled) => setStated({ ...stated, chilled })}
-          />
+          <View style={styles.besideBox}>
+            <Toggle
+              label="Chilled"
+              value={goods.chilled}
+              onChange={(chilled) => setStated({ ...stated, chilled })}
+            />
+          </View>
         </FieldRow>
         <Section
           title="Scan a bin, or pick one"
           link={{ label: "All locations", onPress: () => setBrowsing(true) }}
         >
-          {offered.length > 0 && (
-            <Card flush>
-              {offered.map((each) => (
-                <BinRow
-                  key={each.id}
-                  bin={each}
-                  facts={[
-                    SIZE_NAMES[each.size],
-                    each.chilled && "Chilled",
-                    loads.has(each.id) ? countOf(loads.get(each.id) ?? 0, "parcel") : "Empty",
-                  ]}
-                  checked={each.id === bin?.id}
-                  onPress={() => pick(each)}
-                />
-              ))}
-            </Card>
-          )}
-          {offered.length === 0 && moving.length > 0 && (
-            <Notice
-              tone="info"
-              message="No other bin fits these goods. Choose from all locations."
-            />
-          )}
+          <BinChoice suggested={suggested} chosen={bin} loads={loads} onPick={pick} />
         </Section>
       </Screen>
       {browsing && <BinSheet bins={bins} onPick={pick} onClose={() => setBrowsing(false)} />}
@@ -190,3 +155,7 @@ export const ShelveStep = (props: OrderProps): ReactNode => <BinStep {...props} 
 export const RelocateStep = (props: OrderProps): ReactNode => (
   <BinStep {...props} move="relocated" />
 );
+
+const styles = StyleSheet.create({
+  besideBox: { marginTop: "auto" },
+});
