@@ -124,7 +124,7 @@ test("the longest names and addresses of a company and its sites print in full",
   const { id, pdf } = await labelled(hand, { destinationSiteId, nextCarrier });
   for (const paper of [pdf, await ok(hand.get(`/masters/${id}/manifest.pdf`))]) {
     const text = lettersOf(await pdfText(paper));
-    for (const words of [name + from + address, to + address, nextCarrier])
+    for (const words of [name + from + address, name + to + address, nextCarrier])
       expect(text).toContain(lettersOf(words));
   }
 });
@@ -135,6 +135,10 @@ test("the manifest gives each carton's damage, and a partial weight as such", as
   await ok(dan.event(carton, "damaged", { damageType: "crushed" }));
   const { id } = await dan.ship(["W".repeat(40), "AAA-0001"]);
   const text = await pdfText(await ok(dan.get(`/masters/${id}/manifest.pdf`)));
-  for (const words of ["1 AAA-0001 3 2.5 kg Crushed", `2 ${"W".repeat(40)} 1 – –`, "Over 2.5 kg"])
+  for (const words of [
+    "1 AAA-0001 3 2.5 kg Crushed",
+    `2 ${"W".repeat(40)} 1 – None`,
+    "Over 2.5 kg",
+  ])
     expect(text).toContain(words);
 });

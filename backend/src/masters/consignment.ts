@@ -20,11 +20,13 @@ export async function consignmentOf(sql: Sql, master: Master): Promise<Consignme
   const consignor = await consignorOf(sql, master);
   if (!consignor || !destination || !nextCarrier || !shippedAt)
     refuse("master_not_shipped", `Master ${reference} gets its label and manifest when it ships.`);
+  const [companyName] = consignor.address.split("\n");
   return {
     reference,
     sscc,
     from: consignor.address,
-    to: destination,
+    // A site's name alone means nothing to a driver.
+    to: master.destinationSiteId ? `${companyName}\n${destination}` : destination,
     carrier: carrierName(nextCarrier),
     cartons: master.childCount.toLocaleString("en"),
     weight: loadWeight(master),

@@ -31,7 +31,7 @@ const COLUMNS: Column[] = [
   {
     heading: "Damage",
     x: 462,
-    text: ({ damageType }) => (damageType ? DAMAGE_NAMES[damageType] : "–"),
+    text: ({ damageType }) => (damageType ? DAMAGE_NAMES[damageType] : "None"),
   },
 ];
 const NUMBER_WIDTH = 294;

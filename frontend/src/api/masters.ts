@@ -4,10 +4,9 @@ import {
   masterDetailSchema,
   type MasterQuery,
   masterSchema,
-  nextLegSchema,
+  type NextLeg,
   type Page,
   pageOf,
-  parseInput,
 } from "@handtrail/domain";
 import type { Endpoint } from "./backend";
 
@@ -21,10 +20,10 @@ export const masterCalls = {
     path: `/masters/${encodeURIComponent(id)}`,
     reply: masterDetailSchema,
   }),
-  label: (id: string, leg: unknown): Endpoint<Master> => ({
+  label: (id: string, leg: NextLeg): Endpoint<Master> => ({
     method: "POST",
     path: `/masters/${id}/label`,
-    body: parseInput(nextLegSchema, leg),
+    body: leg,
     reply: masterSchema,
   }),
 };

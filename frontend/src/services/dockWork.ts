@@ -3,7 +3,10 @@ import {
   type Master,
   type MasterDetail,
   masterOnLabel,
+  nextLegSchema,
+  parseInput,
   readMasterLabel,
+  refuse,
 } from "@handtrail/domain";
 import { masterCalls } from "../api/masters";
 import type { Shift } from "./shift";
@@ -23,12 +26,21 @@ export async function lookUpMaster(shift: Shift, raw: string): Promise<Master | 
   return items[0];
 }
 
-export async function shipNext(shift: Shift, masterId: string, leg: unknown): Promise<Master> {
+export async function shipNext(shift: Shift, masterId: string, values: unknown): Promise<Master> {
+  const leg = parseInput(nextLegSchema, values);
   const call = masterCalls.label(masterId, leg);
   const master = await shift.online("Making a label", (backend) => backend.call(call));
   await shift.workingSet.absorb({ masters: [master] });
   // Brings its cartons, which have shipped with it.
   void shift.courier.syncNow();
+  const samePlace = leg.destinationSiteId
+    ? master.destinationSiteId === leg.destinationSiteId
+    : master.destination === leg.destination;
+  if (!samePlace || master.nextCarrier !== leg.nextCarrier)
+    refuse(
+      "master_shipped",
+      `Master ${master.reference} has already shipped, with another carrier or destination. Go back to see it.`,
+    );
   return master;
 }
 

@@ -36,7 +36,7 @@ function LoadedCarton({ master, carton }: { master: Master; carton: Parcel }): R
   const { ask, toast } = usePrompts();
   const { id: packageId, trackingNo } = carton;
   const remove = useTask(async () => {
-    const message = `Take it off the pallet too. It goes back to the cartons to consolidate.`;
+    const message = "Take it off the pallet too. It goes back to the cartons to consolidate.";
     if (!(await ask({ title: `Remove ${trackingNo}?`, message, confirm: "Remove" }))) return;
     await shift.perform("Removing a carton", {
       type: "master.child_removed",
@@ -116,7 +116,11 @@ export function ConsolidateScreen({ master }: { master: Master }): ReactNode {
       gloved
       title={master.reference}
       body="list"
-      tools={<StagePill master={master} />}
+      tools={
+        <View style={styles.stage}>
+          <StagePill master={master} />
+        </View>
+      }
       footer={<NextSteps master={master} onClose={() => setClosing(true)} />}
     >
       <ScanBench
@@ -150,5 +154,6 @@ export function ConsolidateScreen({ master }: { master: Master }): ReactNode {
 
 const styles = StyleSheet.create({
   carton: { flexDirection: "row", alignItems: "center", paddingRight: space.xs },
+  stage: { paddingRight: space.md },
   fill: { flex: 1 },
 });

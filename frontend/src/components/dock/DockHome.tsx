@@ -64,6 +64,9 @@ const INBOUND: PileLook[] = [
   },
 ];
 
+const receiveBy = (flow: "receive" | "run") => (): void =>
+  router.navigate(`/packages/${flow}?module=crossdock`);
+
 export function DockHome(): ReactNode {
   const view = useWorkView();
   const piles = useMemo(() => dockPiles(view), [view]);
@@ -78,7 +81,7 @@ export function DockHome(): ReactNode {
       }
       tools={
         <Button
-          look="outline"
+          look="plain"
           icon="barcode-outline"
           label="Scan master"
           onPress={() => router.navigate("/dock/scan")}
@@ -86,14 +89,9 @@ export function DockHome(): ReactNode {
       }
       footer={
         <ButtonRow>
-          <Button
-            grow
-            look="outline"
-            icon="scan-outline"
-            label="Receive"
-            onPress={() => router.navigate("/packages/receive?module=crossdock")}
-          />
-          <Button grow icon="add-outline" label="New master" onPress={() => setStarting(true)} />
+          <Button grow look="outline" label="Receive" onPress={receiveBy("receive")} />
+          <Button grow look="outline" label="Scan many" onPress={receiveBy("run")} />
+          <Button grow label="New master" onPress={() => setStarting(true)} />
           {starting && <NewMasterDialog onClose={() => setStarting(false)} />}
         </ButtonRow>
       }

@@ -84,6 +84,7 @@ function ShipForm({ master }: { master: Master }): ReactNode {
       <Card flush>
         <MasterRow master={master} onPress={undefined} />
       </Card>
+      <Notice tone="info" message="Once it ships, its cartons and its label cannot be changed." />
       <ChoiceField form={form} name="nextCarrier" label="Carrier" options={CARRIERS} />
       {chosen.nextCarrier === "other" && (
         <Field
@@ -117,7 +118,6 @@ function ShipForm({ master }: { master: Master }): ReactNode {
         />
       )}
       {!chosen.destinationSiteId && !chosen.destination && <RecentAddresses onPick={repeat} />}
-      <Notice tone="info" message="Once it ships, its cartons and its label cannot be changed." />
     </Screen>
   );
 }

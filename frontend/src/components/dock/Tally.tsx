@@ -51,7 +51,7 @@ export function Tally({ count, unit, detail, signal, message, children }: TallyP
       >
         {message}
       </Text>
-      {children}
+      {!!children && <View style={styles.offer}>{children}</View>}
     </View>
   );
 }
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   },
   totals: { flexDirection: "row", alignItems: "center", gap: space.md },
   count: { ...font.display, fontSize: 60, fontVariant: ["tabular-nums"] },
+  offer: { marginTop: space.xs },
   words: { flex: 1 },
   // Two lines, so that the viewfinder below holds still from scan to scan.
   message: { minHeight: 40, lineHeight: 20 },
