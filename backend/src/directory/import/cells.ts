@@ -4,7 +4,7 @@ import { foldName } from "@handtrail/domain";
 export function cellText(cell: string): string {
   return cell
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, "")
-    .replace(/[\s\p{Cc}]+/gu, " ")
+    .replace(/\s+|\p{Cc}$/gu, " ")
     .trim()
     .replace(/^=?"([^"]*)"$/, "$1")
     .replace(/^'(?=[\d=+@-])/, "");
@@ -18,6 +18,11 @@ export function excerpt(cell: string): string {
 /** What exports and people write where there is no value. */
 export function meansNone(text: string): boolean {
   return /^([-–—]*|#?n\/a|null|none|\\N)$/i.test(text);
+}
+
+/** An export that took the column for decimals writes 12001 as 12001.0. */
+export function bareNumber(text: string): string {
+  return text.replace(/^(\d+)\.0$/, "$1");
 }
 
 /** The address in "Ann Reed <ann@example.com>" or "mailto:ann@example.com". */
@@ -41,7 +46,7 @@ export function meansActive(text: string): boolean | undefined {
 export function damageTo(text: string): string | undefined {
   if (/^\d[.,]\d+E\+\d+$|^\dE\+\d+$/i.test(text))
     return "A spreadsheet has rounded this number. Format the column as text, and enter it again.";
-  if (/\ufffd|\p{Ll}Ã[\u0080-\u00bf]/u.test(text))
+  if (/[\ufffd\p{Cc}]|\p{Ll}Ã[\u0080-\u00bf]/u.test(text))
     return "Its letters were garbled when the file was saved. Export it again as .xlsx or CSV UTF-8.";
   return /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|#{2,})$/.test(text)
     ? "This is a formula's error, not a value."

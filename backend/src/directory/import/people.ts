@@ -9,7 +9,15 @@ import {
   Refusal,
   refuse,
 } from "@handtrail/domain";
-import { bareEmail, cellText, damageTo, excerpt, meansActive, meansNone } from "./cells";
+import {
+  bareEmail,
+  bareNumber,
+  cellText,
+  damageTo,
+  excerpt,
+  meansActive,
+  meansNone,
+} from "./cells";
 import type { Layout } from "./layout";
 import { eachRow, type SheetRow } from "./sheet";
 
@@ -28,7 +36,9 @@ const REPORT_LINE =
 function isFurniture(cells: string[], headings: string[] | undefined): boolean {
   if (headings?.every((heading, column) => heading === (cells[column] ?? ""))) return true;
   const [first = "", ...rest] = cells.filter(Boolean);
-  return (REPORT_LINE.test(first) || /^[-=_+ ]*$/.test(first)) && !/\p{L}/u.test(rest.join(""));
+  return (
+    (REPORT_LINE.test(first) || !/[\p{L}\d]/u.test(cells.join(""))) && !/\p{L}/u.test(rest.join(""))
+  );
 }
 
 function personFrom(line: number, values: Values): Person {
@@ -52,9 +62,10 @@ function personFrom(line: number, values: Values): Person {
     desk: given("desk"),
     // An empty cell never takes away what the next import would find the person by.
     email: email ? bareEmail(email) : undefined,
-    staffNo: given("staffNo") || undefined,
+    staffNo: bareNumber(given("staffNo") ?? "") || undefined,
     active: status ? meansActive(status) : undefined,
   };
+  if (!/\p{L}/u.test(name)) return faulty("name", "A name needs a letter.");
   if (status && input.active === undefined) return faulty("active", "Write Active or Inactive.");
   for (const field of ["name", "staffNo", "department", "desk"] as const) {
     const damage = damageTo(input[field] ?? "");

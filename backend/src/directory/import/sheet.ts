@@ -34,7 +34,7 @@ export async function sheetsIn(file: Buffer): Promise<Sheet[]> {
   if (text.includes("\0"))
     refuse(
       "unreadable_file",
-      "This file is neither a workbook nor text in a known encoding. Save it as .xlsx or CSV UTF-8.",
+      "This file holds NUL characters, so it is neither a workbook nor text in a known encoding. Save it as .xlsx or CSV UTF-8.",
     );
   return [{ name: null, text }];
 }
