@@ -18,9 +18,10 @@ CREATE TABLE sites (
   name text NOT NULL,
   country text NOT NULL,
   address text,
+  archived boolean NOT NULL DEFAULT false,
   PRIMARY KEY (company_id, id)
 );
-CREATE UNIQUE INDEX sites_name ON sites (company_id, lower(name));
+CREATE UNIQUE INDEX sites_name ON sites (company_id, lower(name)) WHERE NOT archived;
 
 CREATE TABLE users (
   company_id uuid NOT NULL,
@@ -32,10 +33,13 @@ CREATE TABLE users (
   phone text CONSTRAINT users_phone UNIQUE,
   active boolean NOT NULL DEFAULT true,
   archived boolean NOT NULL DEFAULT false,
+  -- Name, email and phone, in lower case and without accents.
+  search_text text NOT NULL,
   PRIMARY KEY (company_id, id),
   FOREIGN KEY (company_id, site_id) REFERENCES sites,
   CHECK (NOT (active AND archived))
 );
+CREATE INDEX users_listed ON users (company_id, search_text, id) WHERE NOT archived;
 
 -- A code that an operator printed stands beside the sent one, since asking for the form sends one.
 CREATE TABLE sign_in_codes (

@@ -1,6 +1,9 @@
+import type { LogLine, Page } from "@handtrail/domain";
 import type { Caller } from "../auth/caller";
 import type { Context } from "../context";
 import type { Sql } from "../db/database";
+import { newestFirst } from "../db/paging";
+import { allOf, Bindings } from "../db/search";
 
 interface Subject {
   id: string;
@@ -39,4 +42,28 @@ export function adminChange<T>(
       writeAdminLog(tx, { companyId: company.id, userId: user.id, at: clock(), summary, subject }),
     ),
   );
+}
+
+/** An `adminChange` that waits for the company's other such changes, for a rule that spans rows. */
+export const soleAdminChange: typeof adminChange = (context, caller, work) =>
+  adminChange(context, caller, async (tx, log) => {
+    // This lock lets foreign keys be checked, so it holds up nobody's scans.
+    await tx.rows("SELECT FROM companies WHERE id = $1 FOR NO KEY UPDATE", [caller.company.id]);
+    return work(tx, log);
+  });
+
+export async function readAdminLog(
+  sql: Sql,
+  companyId: string,
+  request: { cursor?: string; limit: number },
+): Promise<Page<LogLine>> {
+  const { bind, values } = new Bindings();
+  const keyset = newestFirst(request, bind);
+  const lines = await sql.rows<LogLine>(
+    `SELECT id, created_at AS "createdAt", summary, subject_name AS "subjectName",
+       (SELECT name FROM users WHERE company_id = admin_log.company_id AND id = user_id) AS "userName"
+     FROM admin_log WHERE ${allOf(`company_id = ${bind(companyId)}`, keyset.beyond)} ${keyset.tail}`,
+    values,
+  );
+  return keyset.page(lines);
 }

@@ -1,5 +1,12 @@
 import { z } from "zod";
-import { emailField, idField, lineField, nameField, optionalField } from "../fields";
+import {
+  emailField,
+  idField,
+  lineField,
+  nameField,
+  optionalField,
+  searchQuerySchema,
+} from "../fields";
 import { countryField, typedPhoneField } from "../phone";
 import { moduleSchema, roleSchema } from "./access";
 
@@ -64,8 +71,9 @@ export type Profile = z.infer<typeof profileSchema>;
 
 function isTimeZone(timeZone: string): boolean {
   try {
-    // An offset such as "+01:00" passes Intl, but PostgreSQL reads its sign the other way round.
-    return /^[A-Za-z]/.test(new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone);
+    new Intl.DateTimeFormat("en", { timeZone });
+    // "+01:00" and "BST" pass Intl, but PostgreSQL takes them for other zones.
+    return /^(UTC$|[A-Z]+\/)/i.test(timeZone);
   } catch {
     return false;
   }
@@ -101,3 +109,18 @@ export const userInputSchema = z.object({
   phone: optionalField(typedPhoneField),
 });
 export type UserInput = z.infer<typeof userInputSchema>;
+
+export const userChangeSchema = userInputSchema.extend({ active: z.boolean() }).partial();
+export type UserChange = z.infer<typeof userChangeSchema>;
+
+export const userQuerySchema = searchQuerySchema.extend({
+  role: roleSchema.optional(),
+  siteId: idField.optional(),
+});
+export type UserQuery = z.infer<typeof userQuerySchema>;
+
+export const listedUserSchema = userSchema.extend({
+  /** The phones and browsers on which they are signed in. */
+  sessionCount: z.int(),
+});
+export type ListedUser = z.infer<typeof listedUserSchema>;

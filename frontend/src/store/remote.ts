@@ -9,16 +9,20 @@ import { useMemo } from "react";
 import type { Backend, Endpoint } from "../api/backend";
 import { useShift } from "./shift";
 
-/** Data that only the server has. It is fetched again when `stamp` changes, and stays on show meanwhile. */
+/**
+ * Data that only the server has. It is fetched again when `stamp` changes, or `every` so many
+ * milliseconds, and stays on show meanwhile.
+ */
 export function useRemote<Reply>(
   endpoint: Endpoint<Reply>,
-  { stamp, enabled }: { stamp?: unknown; enabled?: boolean } = {},
+  { stamp, enabled, every }: { stamp?: unknown; enabled?: boolean; every?: number } = {},
 ): UseQueryResult<Reply> {
   const { backend } = useShift();
   return useQuery({
     queryKey: [endpoint.path, endpoint.query, stamp],
     queryFn: () => backend.call(endpoint),
     placeholderData: keepPreviousData,
+    refetchInterval: every,
     enabled,
   });
 }

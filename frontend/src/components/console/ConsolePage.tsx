@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { Children, type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space } from "../../../constants/tokens";
@@ -9,7 +9,7 @@ import { useRoom } from "./room";
 interface ConsolePageProps {
   title: string;
   subtitle?: string;
-  /** For a page under a list: the list's address. */
+  /** For a page under a list: the list's address, for when the page was opened from a link. */
   parent?: string;
   /** Buttons beside the title, the main one last. */
   actions?: ReactNode;
@@ -24,6 +24,7 @@ export function ConsolePage({
   actions,
   children,
 }: ConsolePageProps): ReactNode {
+  const navigation = useNavigation();
   const start = useRef<View>(null);
   // So that Tab goes on into the new page, and not through the rest of the menu.
   useEffect(() => start.current?.focus(), []);
@@ -39,7 +40,9 @@ export function ConsolePage({
             <IconButton
               icon="arrow-back-outline"
               label="Back"
-              onPress={() => router.dismissTo(parent)}
+              onPress={() =>
+                navigation.getState()?.index ? router.back() : router.replace(parent)
+              }
             />
           )}
           <View style={styles.words}>
@@ -82,7 +85,12 @@ export function Panel({ title, hint, end, children }: PanelProps): ReactNode {
   );
 }
 
-/** Puts panels or filters side by side while each can be `least` wide. */
+/** Lines `Row`s, which bring their own padding, up with the title of a panel or dialog. */
+export function PanelRows({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.rows}>{children}</View>;
+}
+
+/** Puts panels or filters side by side while each can be `least` wide. A fragment is one column. */
 export function Abreast({
   least = 380,
   children,
@@ -115,6 +123,7 @@ const styles = StyleSheet.create({
   head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
   panel: { ...bordered, flexGrow: 1, padding: space.lg, gap: space.md },
-  abreast: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  share: { flexGrow: 1, flexShrink: 1 },
+  rows: { marginHorizontal: -space.md, marginVertical: -space.xs },
+  abreast: { flexDirection: "row", flexWrap: "wrap", gap: space.lg },
+  share: { flexGrow: 1, flexShrink: 1, gap: space.lg },
 });

@@ -9,14 +9,15 @@ import { Notice } from "../Notice";
 import { bordered } from "./ConsolePage";
 import { HeadRow, ItemRow, type TableShape } from "./TableRows";
 
-const PAGE_ROWS = 25;
-
 interface DataTableProps<Item> extends TableShape<Item> {
   /** Names the table, as in "Users". */
   label: string;
   /** What `useRemoteList` gives, or `{ items }` for rows that are already here. */
   list: Pick<RemoteList<Item>, "items"> & Partial<RemoteList<Item>>;
-  blank: BlankProps;
+  /** Left out for a list that is never empty. */
+  blank?: BlankProps;
+  /** It should divide the server's page of 50. */
+  pageRows?: number;
   /** The page, from 0, and how to turn it, where it must outlive the table. */
   paging?: [page: number, turnTo: (page: number) => void];
 }
@@ -26,6 +27,7 @@ export function DataTable<Item extends { id: string }>({
   label,
   list: { items, error, loading, loadMore, reload = () => undefined },
   blank,
+  pageRows = 25,
   paging,
   ...shape
 }: DataTableProps<Item>): ReactNode {
@@ -33,9 +35,9 @@ export function DataTable<Item extends { id: string }>({
   const [wanted, turnTo] = paging ?? ownPaging;
   const known = items?.length ?? 0;
   // The last page that has come stays on show until the wanted one does.
-  const page = Math.min(wanted, Math.max(0, Math.ceil(known / PAGE_ROWS) - 1));
-  const first = page * PAGE_ROWS;
-  const rows = items?.slice(first, first + PAGE_ROWS) ?? [];
+  const page = Math.min(wanted, Math.max(0, Math.ceil(known / pageRows) - 1));
+  const first = page * pageRows;
+  const rows = items?.slice(first, first + pageRows) ?? [];
   const last = first + rows.length;
   const hasNext = last < known || !!loadMore;
   useEffect(() => {
@@ -45,7 +47,11 @@ export function DataTable<Item extends { id: string }>({
   if (rows.length === 0)
     return (
       <View style={bordered}>
-        {items && !error ? <Blank {...blank} /> : <Awaiting error={error} retry={reload} />}
+        {items && !error ? (
+          blank && <Blank {...blank} />
+        ) : (
+          <Awaiting error={error} retry={reload} />
+        )}
       </View>
     );
   const count = (value: number): string => value.toLocaleString("en");

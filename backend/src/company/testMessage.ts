@@ -1,0 +1,44 @@
+import { refuse, requirePhone, type TestMessage } from "@handtrail/domain";
+import type { Caller } from "../auth/caller";
+import type { Context } from "../context";
+import { Allowance } from "../http/rateLimit";
+import { letter } from "../messaging/letter";
+import { NotSent } from "../messaging/notSent";
+import { adminChange } from "./adminLog";
+
+const testMessages = new Allowance("test messages", 10, 15);
+
+async function deliver(
+  { mailer, texter }: Context,
+  sender: string,
+  { channel, to }: TestMessage,
+): Promise<void> {
+  const words = `This is a test from Handtrail. Messages from ${sender} reach you here.`;
+  if (channel === "email") return mailer.send(letter(to, sender, "Handtrail test mail", [words]));
+  if (!texter)
+    refuse("not_sent", "This server has no SMS gateway. Ask its operator to set SMS_URL.");
+  return texter.send(to, words);
+}
+
+/** Resolves once the mail server or the gateway has accepted it. */
+export async function sendTestMessage(
+  context: Context,
+  caller: Caller,
+  { channel, to }: TestMessage,
+): Promise<TestMessage> {
+  const message = {
+    channel,
+    to: channel === "sms" ? requirePhone("to", to, caller.site.country) : to,
+  };
+  await testMessages.spend(context.db, caller.company.id);
+  try {
+    await deliver(context, caller.company.name, message);
+  } catch (error) {
+    if (error instanceof NotSent) refuse("not_sent", error.message);
+    throw error;
+  }
+  await adminChange(context, caller, (_, log) =>
+    log(`Sent a test ${channel === "sms" ? "text" : "mail"}`),
+  );
+  return message;
+}

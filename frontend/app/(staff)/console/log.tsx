@@ -1,0 +1,1 @@
+export { LogPage as default } from "../../../src/components/console/company/LogPage";

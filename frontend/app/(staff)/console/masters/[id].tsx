@@ -1,0 +1,1 @@
+export { MasterPage as default } from "../../../../src/components/console/records/MasterPages";

@@ -1,0 +1,1 @@
+export { MasterListPage as default } from "../../../../src/components/console/records/MasterPages";

@@ -1,0 +1,1 @@
+export { ParcelPage as default } from "../../../../src/components/console/records/ParcelPages";

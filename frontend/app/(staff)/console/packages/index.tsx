@@ -1,0 +1,1 @@
+export { ParcelListPage as default } from "../../../../src/components/console/records/ParcelPages";

@@ -1,0 +1,1 @@
+export { SitesPage as default } from "../../../src/components/console/company/SitesPage";
