@@ -1,4 +1,4 @@
-import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { type AudioPlayer, createAudioPlayer, preload, setAudioModeAsync } from "expo-audio";
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
 import duplicate from "../../assets/sounds/duplicate.wav";
 import good from "../../assets/sounds/good.wav";
@@ -10,6 +10,9 @@ const SIGNALS = {
   refused: { sound: refused, buzz: NotificationFeedbackType.Error },
 };
 export type ScanSignal = keyof typeof SIGNALS;
+
+// Preloaded at startup, because a browser may be offline by the first scan.
+void Promise.allSettled(Object.values(SIGNALS).map(async ({ sound }) => preload(sound)));
 
 const players = new Map<ScanSignal, AudioPlayer>();
 
