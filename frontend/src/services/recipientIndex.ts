@@ -10,6 +10,7 @@ const SLICE = 250;
 
 interface Listing {
   employee: Employee;
+  name: string[];
   /** Of the name and the department. */
   words: string[];
 }
@@ -68,7 +69,10 @@ export class RecipientIndex {
     for (const slipped of found.size < PLENTY ? typed : []) {
       const fits: typeof starts = (word, part) =>
         (part === slipped ? startsNearly : starts)(word, part);
-      gather(lately, fits);
+      gather(
+        lately.filter(({ name }) => name.some((word) => fits(word, slipped))),
+        fits,
+      );
       for (const index of this.indexes) gather(index.startingNearly(slipped), fits);
     }
     return [...found].map(({ employee }) => employee);
@@ -81,7 +85,7 @@ export class RecipientIndex {
   private *build(employees: Employee[]): Generator<void> {
     for (const employee of employees.filter(takesParcels)) {
       const [name, department] = [spellingsOf(employee.name), spellingsOf(employee.department)];
-      const listing = { employee, words: [...name, ...department] };
+      const listing = { employee, name, words: [...name, ...department] };
       this.listings.set(employee.id, listing);
       this.firstWords.add(name[0] ?? "", listing);
       for (const word of name.slice(1)) this.laterWords.add(word, listing);
