@@ -11,10 +11,11 @@ import { listen } from "../backend/src/server";
 import { environment, readSettings, settingsSchema, SetupError } from "../backend/src/settings";
 import "../frontend/copyDecoder.mjs";
 import { LOGINS } from "./demo/cast";
-import { seedDemo } from "./demo/seed";
+import { seedDemo, wasSeedInterrupted } from "./demo/seed";
 import { Inbox } from "./inbox";
-import { ensureDatabase } from "./postgres";
+import { dropDatabase, ensureDatabase } from "./postgres";
 
+const DATABASE_NAME = "handtrail_dev";
 const EXPO_PORT = 8081;
 
 function lanAddress(): string {
@@ -29,8 +30,9 @@ runCommand(async () => {
   const { lan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
   const host = lan ? lanAddress() : "127.0.0.1";
   const { PORT = "3000" } = environment();
+  if (wasSeedInterrupted()) await dropDatabase(DATABASE_NAME);
   const settings = readSettings(settingsSchema, {
-    DATABASE_URL: await ensureDatabase("handtrail_dev"),
+    DATABASE_URL: await ensureDatabase(DATABASE_NAME),
     HOST: host,
     PORT,
     PUBLIC_URL: `http://${host}:${PORT}`,

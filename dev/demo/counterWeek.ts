@@ -36,7 +36,7 @@ export async function counterWeek(
   for (const [n, [hoursAgo, fate]] of ORDERS.entries()) {
     stage.rewind(hoursAgo);
     const customerName = nth(CUSTOMERS, n);
-    const orderId = await stage.act(associate, "order.created", {
+    const orderId = await stage.performAction(associate, "order.created", {
       orderNo: `WEB-${48210 + n * 17}`,
       customerName,
       customerEmail: `${customerName.split(" ")[0]}@example.com`,
@@ -44,12 +44,17 @@ export async function counterWeek(
       customerPhone: `+1 202 555 01${10 + n}`,
     });
     if (n % 4 === 1)
-      await stage.act(associate, "order.parcel_added", { trackingNo: stage.trackingNo() }, orderId);
+      await stage.performAction(
+        associate,
+        "order.parcel_added",
+        { trackingNo: stage.trackingNo() },
+        orderId,
+      );
     if (fate === "received") continue;
 
     stage.wait(12);
     const { id: locationId, size, chilled } = nth(bins, n * 5);
-    await stage.act(associate, "order.shelved", { locationId, size, chilled }, orderId);
+    await stage.performAction(associate, "order.shelved", { locationId, size, chilled }, orderId);
     if (fate === "shelved") continue;
 
     const pin = stage.context.sixDigits();
@@ -61,9 +66,14 @@ export async function counterWeek(
     });
     stage.wait(60 * (4 + n * 2));
     if (fate === "returned")
-      await stage.act(associate, "order.returned", { note: "Cancelled by phone." }, orderId);
+      await stage.performAction(
+        associate,
+        "order.returned",
+        { note: "Cancelled by phone." },
+        orderId,
+      );
     for (let miss = 0; fate === "locked" && miss < PICKUP_ATTEMPTS; miss++)
-      await stage.act(associate, "order.code_missed", {}, orderId);
+      await stage.performAction(associate, "order.code_missed", {}, orderId);
     if (fate !== "collected") continue;
     const { ticket } = await verifyPickup(context, associate, { orderId, pin }, randomUUID());
     await releaseOrder(context, associate, { orderId, ticket, actionId: randomUUID() });

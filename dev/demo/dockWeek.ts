@@ -16,7 +16,7 @@ const LOOSE_CARTONS = 4;
 export async function dockWeek(stage: Stage, dock: Caller, nextDock: Caller): Promise<void> {
   async function carton(n: number): Promise<{ trackingNo: string }> {
     const trackingNo = stage.trackingNo();
-    await stage.act(dock, "package.created", {
+    await stage.performAction(dock, "package.created", {
       module: "crossdock",
       trackingNo,
       weightKg: 6 + n * 1.5,
@@ -26,8 +26,8 @@ export async function dockWeek(stage: Stage, dock: Caller, nextDock: Caller): Pr
   }
 
   async function load(by: Caller, labels: object[]): Promise<string> {
-    const id = await stage.act(by, "master.created");
-    for (const label of labels) await stage.act(by, "master.child_added", label, id);
+    const id = await stage.performAction(by, "master.created");
+    for (const label of labels) await stage.performAction(by, "master.child_added", label, id);
     return id;
   }
 
@@ -37,7 +37,7 @@ export async function dockWeek(stage: Stage, dock: Caller, nextDock: Caller): Pr
     for (let n = 0; n < count; n++) labels.push(await carton(n));
     const id = await load(dock, labels);
     if (reach === "open") continue;
-    await stage.act(dock, "master.closed", {}, id);
+    await stage.performAction(dock, "master.closed", {}, id);
     if (reach === "closed") continue;
     stage.wait(45);
     await shipMaster(stage.context, dock, id, {
@@ -47,9 +47,9 @@ export async function dockWeek(stage: Stage, dock: Caller, nextDock: Caller): Pr
     if (reach === "shipped") continue;
 
     stage.wait(240);
-    await stage.act(nextDock, "master.arrived", { whole: true }, id);
+    await stage.performAction(nextDock, "master.arrived", { whole: true }, id);
     const onward = await load(nextDock, labels);
-    await stage.act(nextDock, "master.closed", {}, onward);
+    await stage.performAction(nextDock, "master.closed", {}, onward);
     await shipMaster(stage.context, nextDock, onward, {
       nextCarrier: "dhl",
       destination: "Fell & Tarn\n2 Example Street\nKendal",

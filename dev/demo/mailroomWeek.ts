@@ -17,14 +17,14 @@ export async function mailroomWeek(
     for (let place = 0; place < count; place++, n++) {
       stage.rewind(daysAgo * 24 + 4 - place / 5);
       const weightKg = n % 3 ? ((n * 7) % 60) / 10 + 0.5 : null;
-      const id = await stage.act(clerk, "package.created", {
+      const id = await stage.performAction(clerk, "package.created", {
         module: "internal_ops",
         trackingNo: stage.trackingNo(),
         weightKg,
       });
       if (n % 14 === 5) {
         await stage.picture(clerk, id, "photo");
-        await stage.act(
+        await stage.performAction(
           clerk,
           "package.damaged",
           { damageType: nth(["wet", "crushed", "torn"], n), note: "Came off the van like this." },
@@ -32,7 +32,7 @@ export async function mailroomWeek(
         );
       }
       if (daysAgo === 0 && place === 8)
-        await stage.act(
+        await stage.performAction(
           clerk,
           "package.addressee_unknown",
           { addressee: "R. Vance, Studio 4" },
@@ -42,19 +42,29 @@ export async function mailroomWeek(
 
       const recipient = nth(employees, daysAgo === 0 ? place >> 1 : n * 5);
       stage.wait(4);
-      await stage.act(clerk, "package.assigned", { recipientEmployeeId: recipient.id }, id);
+      await stage.performAction(
+        clerk,
+        "package.assigned",
+        { recipientEmployeeId: recipient.id },
+        id,
+      );
       if (daysAgo === 0 && place >= 2) continue;
 
       stage.wait(20 + ((n * 13) % 70));
-      await stage.act(clerk, "package.in_transit", {}, id);
+      await stage.performAction(clerk, "package.in_transit", {}, id);
       stage.wait(10 + (n % 25));
       if (n % 17 === 10) {
-        await stage.act(clerk, "package.attempted", { note: "Away from their desk." }, id);
-        await stage.act(clerk, "package.held", { locationId: nth(shelves, n).id }, id);
+        await stage.performAction(
+          clerk,
+          "package.attempted",
+          { note: "Away from their desk." },
+          id,
+        );
+        await stage.performAction(clerk, "package.held", { locationId: nth(shelves, n).id }, id);
         continue;
       }
       const signedBy = (n % 9 ? recipient : nth(employees, n * 5 + 1)).name;
-      await stage.act(
+      await stage.performAction(
         clerk,
         "package.delivered",
         { signedBy, signatureUrl: await stage.picture(clerk, id, "signature") },
@@ -62,7 +72,7 @@ export async function mailroomWeek(
       );
     }
   }
-  await stage.act(clerk, "package.collected", {
+  await stage.performAction(clerk, "package.collected", {
     recipientEmployeeId: nth(employees, 14).id,
     note: "Signed contract, for the evening courier.",
   });

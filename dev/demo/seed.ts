@@ -1,11 +1,17 @@
 import { randomUUID } from "node:crypto";
+import { existsSync } from "node:fs";
+import { mkdir, rm, writeFile } from "node:fs/promises";
+import { dirname } from "node:path";
 import { found, type Module, moduleSchema, type Role, type User } from "@handtrail/domain";
+import { runOnce } from "graphile-worker";
 import { type Caller, findCaller } from "../../backend/src/auth/caller";
 import { createCompany } from "../../backend/src/company/companies";
 import { insertSite } from "../../backend/src/company/sites";
 import { insertUser } from "../../backend/src/company/users";
 import type { Context } from "../../backend/src/context";
 import { addEmployee, addLocation } from "../../backend/src/directory/directory";
+import { enqueue } from "../../backend/src/jobs/queue";
+import { JOBS, workerOptions } from "../../backend/src/jobs/runner";
 import { BINS, EMPLOYEES, LOGINS } from "./cast";
 import { counterWeek } from "./counterWeek";
 import { dockWeek } from "./dockWeek";
@@ -14,12 +20,30 @@ import { Stage } from "./stage";
 
 type Person = { name: string; email: string };
 
-/** Fills an empty database with three companies and a week's work. */
-export async function seedDemo(real: Context): Promise<void> {
-  const { db } = real;
-  if ((await db.rows("SELECT FROM companies LIMIT 1")).length > 0) return;
+// The seed spans many transactions. This file exists from the first until after the last.
+const SEED_MARKER_PATH = ".dev/seed-in-progress";
+
+export function wasSeedInterrupted(): boolean {
+  return existsSync(SEED_MARKER_PATH);
+}
+
+/** Inserts the demo data if the database has no company. */
+export async function seedDemo(context: Context): Promise<void> {
+  if ((await context.db.rows("SELECT FROM companies LIMIT 1")).length > 0) return;
   console.log("Seeding the demo companies…");
-  const stage = new Stage(real);
+  await mkdir(dirname(SEED_MARKER_PATH), { recursive: true });
+  await writeFile(SEED_MARKER_PATH, "");
+  await insertDemoData(context);
+  // Sent now, or these messages would scroll the printed logins out of the terminal.
+  for (const job of JOBS.filter(({ schedule }) => schedule)) await enqueue(context.db, job, {});
+  await runOnce(workerOptions(context));
+  await rm(SEED_MARKER_PATH);
+}
+
+/** Three companies and a week of activity. */
+export async function insertDemoData(context: Context): Promise<void> {
+  const { db } = context;
+  const stage = new Stage(context);
   stage.rewind(21 * 24);
 
   const asCaller = async ({ companyId, id }: User): Promise<Caller> =>

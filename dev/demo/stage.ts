@@ -20,7 +20,6 @@ export class Stage {
   readonly context: Context;
   private time = Date.now();
   private serial = 4_172_658;
-  private readonly versions = new Map<string, number>();
 
   constructor(real: Context) {
     this.context = { ...real, clock: () => new Date(Math.min(this.time, Date.now())) };
@@ -34,24 +33,29 @@ export class Stage {
     this.time += minutes * MINUTE;
   }
 
-  /** Does an action, on a new record unless one is named. Gives the record's id. */
-  async act(
+  /** Performs an action, on a new record unless `recordId` is given. Returns the record id. */
+  async performAction(
     caller: Caller,
     type: ActionType,
     values: object = {},
     recordId: string = randomUUID(),
   ): Promise<string> {
-    const deed = {
+    const action = {
       type,
       recordId,
-      version: this.versions.get(recordId),
+      version: await this.getVersion(recordId),
       payload: parsePayload(type, values),
     };
-    const { packages, orders } = await writing(this.context.db, (tx) =>
-      perform(this.context, tx, caller, deed),
-    );
-    for (const { id, version } of [...packages, ...orders]) this.versions.set(id, version);
+    await writing(this.context.db, (tx) => perform(this.context, tx, caller, action));
     return recordId;
+  }
+
+  private async getVersion(recordId: string): Promise<number | undefined> {
+    const [record] = await this.context.db.rows<{ version: number }>(
+      "SELECT version FROM packages WHERE id = $1 UNION ALL SELECT version FROM orders WHERE id = $1",
+      [recordId],
+    );
+    return record?.version;
   }
 
   async picture(caller: Caller, packageId: string, kind: ImageKind): Promise<string> {
