@@ -18,6 +18,7 @@ export function securityHeaders(publicUrl: string, returnAddresses: string[]): R
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "blob:", "data:"],
         connectSrc: ["'self'", "blob:", "data:"],
+        mediaSrc: ["'self'", "blob:"],
         frameSrc: ["blob:"],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
