@@ -177,6 +177,33 @@ test("a closed twin parks the receive with its photo, for 'New parcel, same numb
   expect([history(first), phone.lost()]).toEqual([["received", "closed"], []]);
 });
 
+/** Closes a parcel and reuses its number offline, while another phone assigns that parcel. */
+async function reuseNumberAfterConflictingClose() {
+  const [oldId, newId] = [await sharedParcel(), randomUUID()];
+  const { trackingNo, module } = phone.parcel(oldId);
+  goOffline();
+  await phone.record("package.closed", oldId, { closedReason: "lost" });
+  await phone.record("package.created", newId, { trackingNo, module, reuseNumber: true });
+  await other.assign(oldId, bob);
+  await other.sync();
+  await reconnect();
+  return { oldId, newId };
+}
+
+test("a reused number is refused, not aliased, while its previous parcel is open", async () => {
+  const { newId } = await reuseNumberAfterConflictingClose();
+  await expect(phone.shift.applyAgain(newId)).rejects.toThrow("still open");
+});
+
+test("a reused number becomes a new parcel once the close is applied again", async () => {
+  const { oldId, newId } = await reuseNumberAfterConflictingClose();
+  await phone.shift.applyAgain(oldId);
+  await phone.shift.applyAgain(newId);
+  await phone.sync();
+  expect(history(oldId).at(-1)).toBe("closed");
+  expect(history(newId)).toEqual(["received"]);
+});
+
 test("an order that is applied again takes its parcel's shelving and photo along", async () => {
   const bin = backend.addBin("1");
   await phone.sync();

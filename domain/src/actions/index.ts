@@ -2,3 +2,4 @@ export * from "./action";
 export * from "./actor";
 export * from "./decide";
 export * from "./outcome";
+export { refuseNumberReuse } from "./rule";

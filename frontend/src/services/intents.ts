@@ -5,10 +5,12 @@ import {
   imageUrl,
   kindOf,
   type Outcome,
+  parcelByNumber,
   parsePayload,
   type Payload,
   realId,
   Refusal,
+  refuseNumberReuse,
 } from "@handtrail/domain";
 import type { Device } from "./device";
 import { imageKindOf, isPhoto, lostIn, type OutboxItem } from "./outboxItem";
@@ -54,16 +56,20 @@ export class Plan {
     const imageKind = imageKindOf({ type });
     const image = imageUri && { [`${imageKind}Url`]: imageUrl(id) };
     const record = ledger[kindOf(type)].get(realId(ledger, recordId));
+    const payload = parsePayload(type, { ...values, ...image });
+    // Reusing a number depends on the action that closed its previous parcel, which may be unsent.
+    const reusedNumber = "reuseNumber" in payload && payload.reuseNumber && payload.trackingNo;
+    const dependency = record ?? (reusedNumber && parcelByNumber(ledger, reusedNumber));
     return {
       id,
       type,
       recordId: record?.id ?? recordId,
       version: record?.version,
-      after: record && imageKind !== "photo" ? this.lastOn(record.id) : undefined,
+      after: dependency && imageKind !== "photo" ? this.lastOn(dependency.id) : undefined,
       at: new Date(device.now()).toISOString(),
       siteId: user.siteId,
       revision: company.revision,
-      payload: parsePayload(type, { ...values, ...image }),
+      payload,
     };
   }
 
@@ -78,6 +84,9 @@ export class Plan {
     const { outcome, writes } = foresee(action, ledger, profile);
     if (outcome.problem && (lost || outcome.result === "refused"))
       throw Refusal.of(outcome.problem);
+    // Only a reuse of a number both creates a record and depends on an earlier action.
+    const isNumberReuse = !action.version && !!lost?.action.after;
+    if (isNumberReuse && outcome.duplicate) refuseNumberReuse();
     ledger.absorb(writes);
 
     const recordId = outcome.recordId ?? action.recordId;
