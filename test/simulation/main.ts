@@ -1,19 +1,29 @@
+import { fork } from "node:child_process";
+import { once } from "node:events";
 import { parseArgs } from "node:util";
 import { z } from "zod";
-import { startServer } from "../support/server";
-import { simulate } from "./simulate";
 
-const USAGE = "Usage: npm run simulate -- [--seeds N] [--first-seed S] [--actions PER_SEED]";
-const SHOWN_FAILURES = 10;
+const USAGE =
+  "Usage: npm run simulate -- [--seeds N] [--first-seed S] [--actions PER_SEED] [--workers N]";
+const MAX_PRINTED_FAILURES = 10;
 
-function readOptions() {
-  const [text, whole] = [{ type: "string" }, z.coerce.number().int()];
+function parseOptions() {
+  const stringOption = { type: "string" };
+  const integer = z.coerce.number().int();
   try {
-    const { values } = parseArgs({ options: { seeds: text, "first-seed": text, actions: text } });
+    const { values } = parseArgs({
+      options: {
+        seeds: stringOption,
+        "first-seed": stringOption,
+        actions: stringOption,
+        workers: stringOption,
+      },
+    });
     return {
-      seeds: whole.min(1).parse(values.seeds ?? 3),
-      firstSeed: whole.parse(values["first-seed"] ?? 1),
-      actions: whole.min(1).parse(values.actions ?? 1000),
+      seedCount: integer.min(1).parse(values.seeds ?? 3),
+      firstSeed: integer.parse(values["first-seed"] ?? 1),
+      actionCount: integer.min(1).parse(values.actions ?? 1000),
+      workerCount: integer.min(1).parse(values.workers ?? 2),
     };
   } catch {
     console.error(USAGE);
@@ -21,27 +31,39 @@ function readOptions() {
   }
 }
 
-const options = readOptions();
+const { seedCount, firstSeed, actionCount, workerCount } = parseOptions();
+const totals = {};
 
-function print({ seed, failures, fingerprint, counts }) {
-  if (failures.length === 0)
-    return console.log(
-      `Seed ${seed}: ${counts.actions} actions, all accounted for (run ${fingerprint})`,
-    );
-  process.exitCode = 1;
-  console.error(`Seed ${seed} FAILED, ${failures.length} times:`);
-  for (const failure of failures.slice(0, SHOWN_FAILURES)) console.error(`  ${failure}`);
+function printReport({ seed, failures, fingerprint, counts }) {
+  if (failures.length === 0) {
+    console.log(`Seed ${seed} passed: ${counts.actions} actions, fingerprint ${fingerprint}`);
+    return;
+  }
+  console.error(`Seed ${seed} FAILED with ${failures.length} violations:`);
+  for (const failure of failures.slice(0, MAX_PRINTED_FAILURES)) console.error(`  ${failure}`);
   console.error(
-    `Replay: npm run simulate -- --seeds 1 --first-seed ${seed} --actions ${options.actions}`,
+    `Replay: npm run simulate -- --seeds 1 --first-seed ${seed} --actions ${actionCount}`,
   );
 }
 
-const server = await startServer();
-try {
-  const totals = {};
-  for (const { counts } of await simulate(server, { ...options, onReport: print }))
-    for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
-  console.table(totals);
-} finally {
-  await server.stop();
+function handleReport(report) {
+  printReport(report);
+  if (report.failures.length > 0) process.exitCode = 1;
+  for (const [name, count] of Object.entries(report.counts))
+    totals[name] = (totals[name] ?? 0) + count;
 }
+
+async function runWorker(workerIndex) {
+  const seeds = [];
+  for (let offset = workerIndex; offset < seedCount; offset += workerCount)
+    seeds.push(firstSeed + offset);
+  const worker = fork(new URL("worker.ts", import.meta.url), [
+    JSON.stringify({ seeds, actionCount }),
+  ]);
+  worker.on("message", handleReport);
+  const [exitCode] = await once(worker, "close");
+  if (exitCode !== 0) process.exitCode = 1;
+}
+
+await Promise.all(Array.from({ length: workerCount }, (_, index) => runWorker(index)));
+console.table(totals);

@@ -1,7 +1,9 @@
 import { setImmediate as untilIdle } from "node:timers/promises";
 import { DAY, HOUR, MINUTE, SECOND } from "@handtrail/domain";
+import { sealCompany } from "../../backend/src/custody/sealer";
 import { handIn } from "../../frontend/src/services/leftWork";
 import { audit } from "./audit";
+import { verifyCustody } from "./custody";
 import { faultyNetwork } from "./network";
 import { SimulatedPhone } from "./phone";
 import { serverProcess } from "./serverProcess";
@@ -10,6 +12,8 @@ import { createWorld } from "./world";
 
 const PHONES = ["clerk", "clerk", "clerk", "associate", "associate"];
 const CLOCK_ERRORS = [0, 0, 0, 3 * MINUTE, -HOUR, 2 * DAY, -3650 * DAY, 3650 * DAY];
+/** Per step, so that late events arrive for packages that are already partly sealed. */
+const SEAL_PROBABILITY = 0.001;
 
 async function strike(world, phone) {
   const { dice, mishap } = world;
@@ -76,7 +80,11 @@ async function heal(world, network, phones) {
   await wait(MINUTE);
 }
 
-async function runSeed(server, seed, actions) {
+/**
+ * Runs the app's sync code on several phones under injected faults until `actionCount` actions are
+ * saved, then audits the result. `server` comes from `startServer`, and is left running.
+ */
+export async function simulateSeed(server, seed, actionCount) {
   const world = await createWorld(server, seed);
   const process = await serverProcess(server.context, world.clock);
   try {
@@ -89,46 +97,27 @@ async function runSeed(server, seed, actions) {
       phones.push(new SimulatedPhone(world, network, users));
       await phones[index].launch();
     }
-    while (world.saved.size < actions) {
+    while (world.saved.size < actionCount) {
+      if (world.dice.chance(SEAL_PROBABILITY)) await sealCompany(server.context, world.company.id);
       if (!network.isIdle() && world.dice.chance(0.85)) await network.moveOne();
       else await takeTurn(world, phones);
       await untilIdle();
     }
     await heal(world, network, phones);
-    const { failures, counts } = await audit(server.context, world, phones);
+    const syncAudit = await audit(server.context, world, phones);
+    const custodyAudit = await verifyCustody(server.context, world.company.id);
     return {
       seed,
-      failures,
+      failures: [...syncAudit.failures, ...custodyAudit.failures],
       fingerprint: world.fingerprint(),
-      counts: { actions: world.saved.size, ...counts, ...world.mishaps },
+      counts: {
+        actions: world.saved.size,
+        ...syncAudit.counts,
+        ...custodyAudit.counts,
+        ...world.mishaps,
+      },
     };
   } finally {
     await process.stop();
   }
-}
-
-/**
- * Runs phones with the app's own sync code against a server from `startServer`, under faults, and
- * gives a report for each seed. Each seed has a company of its own. The server stays up.
- */
-export async function simulate(
-  server,
-  { seeds = 3, firstSeed = 1, actions = 1000, atOnce = 3, onReport = () => {} } = {},
-) {
-  const waiting = Array.from({ length: seeds }, (_, index) => firstSeed + index);
-  const reports = [];
-  async function lane() {
-    while (waiting.length > 0) {
-      const seed = waiting.shift();
-      const report = await runSeed(server, seed, actions).catch((error) => ({
-        seed,
-        failures: [error.stack],
-        counts: {},
-      }));
-      reports.push(report);
-      onReport(report);
-    }
-  }
-  await Promise.all(Array.from({ length: atOnce }, lane));
-  return reports.sort((a, b) => a.seed - b.seed);
 }
