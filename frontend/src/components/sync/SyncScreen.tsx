@@ -4,39 +4,32 @@ import { clockTime } from "../../lib/times";
 import { type LostWork, lostWorkIn } from "../../services/attention";
 import { pendingSaves, type Save } from "../../services/outboxItem";
 import { usePrompts } from "../../store/prompts";
-import { useObserved } from "../../store/session";
+import { useObserved, useSession } from "../../store/session";
 import { useOffline, useShift, useWorkView } from "../../store/shift";
 import { Blank } from "../Blank";
 import { Button } from "../Button";
-import { Card, Section } from "../Card";
+import { Card } from "../Card";
 import { CardList } from "../CardList";
-import { CountTiles } from "../CountTiles";
+import { Chips } from "../Chips";
 import { Pill } from "../Pill";
 import { Row } from "../Row";
 import { Screen } from "../Screen";
 import { ColleaguesWork } from "./ColleaguesWork";
 import { LostWorkRow, PendingRow } from "./OutboxRows";
 
-const LISTS = {
+const EMPTY_LIST_MESSAGES = {
   pending: {
-    label: "Pending",
-    icon: "cloud-upload-outline",
-    blank: {
-      icon: "cloud-done-outline",
-      title: "Everything is sent",
-      hint: "Keep working without signal. What you save waits here, and goes by itself.",
-    },
+    icon: "cloud-done-outline",
+    title: "Everything is sent",
+    hint: "Keep working without signal. What you save waits here, and goes by itself.",
   },
   lost: {
-    label: "Needs attention",
-    icon: "alert-circle-outline",
-    blank: {
-      icon: "checkmark-circle-outline",
-      title: "Nothing needs attention",
-      hint: "A change that the server cannot apply waits here for you to apply again or dismiss.",
-    },
+    icon: "checkmark-circle-outline",
+    title: "Nothing needs attention",
+    hint: "A change that the server cannot apply waits here for you to apply again or dismiss.",
   },
 } as const;
+type ListKey = keyof typeof EMPTY_LIST_MESSAGES;
 
 function LastSync(): ReactNode {
   const { workingSet, profile } = useShift();
@@ -55,6 +48,7 @@ function LastSync(): ReactNode {
 }
 
 export function SyncScreen(): ReactNode {
+  const session = useSession();
   const { courier } = useShift();
   const { toast } = usePrompts();
   const view = useWorkView();
@@ -62,11 +56,13 @@ export function SyncScreen(): ReactNode {
     () => ({ pending: pendingSaves(view.items), lost: lostWorkIn(view) }),
     [view],
   );
-  const [picked, pick] = useState<keyof typeof LISTS>();
-  const chosen = picked ?? (rows.lost.length > 0 ? "lost" : "pending");
+  const [selectedList, setSelectedList] = useState<ListKey>();
+  const activeList = selectedList ?? (rows.lost.length > 0 ? "lost" : "pending");
 
   const sync = useTask(async () => {
-    if (await courier.syncNow()) return;
+    const isSynced = await courier.syncNow();
+    // A 401 ends the session, and the sign-in screen reports that.
+    if (isSynced || !session.state.get().shift) return;
     const cause = courier.link.get().offline ? "cannot be reached" : "could not take everything";
     toast(`The server ${cause}. Your work is safe on this phone, which keeps trying.`, "warning");
   });
@@ -78,25 +74,25 @@ export function SyncScreen(): ReactNode {
       footer={<Button label="Sync now" icon="sync-outline" busy={sync.busy} onPress={sync.run} />}
     >
       <CardList<Save | LostWork>
-        items={rows[chosen]}
+        items={rows[activeList]}
         row={(row) => ("whole" in row ? <LostWorkRow work={row} /> : <PendingRow save={row} />)}
         onRefresh={sync.run}
         header={
           <>
             <LastSync />
-            <CountTiles<keyof typeof LISTS>
-              chosen={chosen}
-              onChoose={pick}
-              tiles={[
-                { ...LISTS.pending, key: "pending", count: rows.pending.length, tone: "info" },
-                { ...LISTS.lost, key: "lost", count: rows.lost.length, tone: "accent" },
+            <ColleaguesWork />
+            <Chips<ListKey>
+              label="Lists"
+              value={activeList}
+              onChange={setSelectedList}
+              options={[
+                { value: "pending", label: "Pending", count: rows.pending.length },
+                { value: "lost", label: "Needs attention", count: rows.lost.length },
               ]}
             />
-            <ColleaguesWork />
-            <Section title={LISTS[chosen].label} />
           </>
         }
-        blank={<Blank {...LISTS[chosen].blank} />}
+        blank={<Blank {...EMPTY_LIST_MESSAGES[activeList]} />}
       />
     </Screen>
   );
