@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { unzipSync, zipSync } from "fflate";
 import { describe, expect, test } from "vitest";
+import { adminRateLimits } from "../src/company/adminRateLimits";
 import {
   csvOf,
   importingCompany,
@@ -248,6 +249,7 @@ describe("odd input is imported or refused, and never imported twice", () => {
   ])("%s", async (_, files, numRuns) => {
     const acme = await importingCompany(server);
     const holds = fc.asyncProperty(files, async (file) => {
+      await adminRateLimits.import.restore(server.context.db, acme.admin.id);
       const { status } = await acme.send(file);
       expect([200, 413, 422]).toContain(status);
       if (status === 200)

@@ -11,6 +11,7 @@ import type { Context } from "../context";
 import type { Sql } from "../db/database";
 import { Allowance } from "../http/rateLimit";
 import { adminChange, soleAdminChange } from "./adminLog";
+import { adminRateLimits } from "./adminRateLimits";
 import { queueInvitation } from "./jobs";
 import { archiveUser, getUser, insertUser, saveUser } from "./users";
 
@@ -40,12 +41,13 @@ function requireReachable({ texter }: Context, user: User): void {
 }
 
 /** Inviting again under the same id gives the first user back, so that a retry adds nobody. */
-export function inviteUser(
+export async function inviteUser(
   context: Context,
   caller: Caller,
   id: string,
   input: UserInput,
 ): Promise<User> {
+  await adminRateLimits.invitation.spend(context.db, caller.user.id);
   return soleAdminChange(context, caller, async (tx, log) => {
     const companyId = caller.company.id;
     const earlier = await tx.rows("SELECT FROM users WHERE company_id = $1 AND id = $2", [
@@ -65,6 +67,7 @@ export async function inviteAgain(context: Context, caller: Caller, id: string):
   const user = await getUser(context.db, caller.company.id, id);
   if (!user.active) refuse("user_inactive", "Make this user active before you invite them.");
   requireReachable(context, user);
+  await adminRateLimits.invitation.spend(context.db, caller.user.id);
   await repeatedInvitations.spend(context.db, user.id);
   await adminChange(context, caller, async (tx, log) => {
     await queueInvitation(tx, user);

@@ -1,12 +1,10 @@
 import { refuse, requirePhone, type TestMessage } from "@handtrail/domain";
 import type { Caller } from "../auth/caller";
 import type { Context } from "../context";
-import { Allowance } from "../http/rateLimit";
 import { letter } from "../messaging/letter";
 import { NotSent } from "../messaging/notSent";
 import { adminChange } from "./adminLog";
-
-const testMessages = new Allowance("test messages", 10, 15);
+import { adminRateLimits } from "./adminRateLimits";
 
 async function deliver(
   { mailer, texter }: Context,
@@ -30,7 +28,7 @@ export async function sendTestMessage(
     channel,
     to: channel === "sms" ? requirePhone("to", to, caller.site.country) : to,
   };
-  await testMessages.spend(context.db, caller.company.id);
+  await adminRateLimits.testMessage.spend(context.db, caller.user.id);
   try {
     await deliver(context, caller.company.name, message);
   } catch (error) {

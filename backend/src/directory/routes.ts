@@ -14,6 +14,7 @@ import {
   locationSchema,
   pageOf,
 } from "@handtrail/domain";
+import { adminRateLimits } from "../company/adminRateLimits";
 import { route } from "../http/route";
 import { sendPdf } from "../pdf/document";
 import { binLabels } from "./binLabels";
@@ -79,7 +80,10 @@ export const directoryRoutes = [
     uploadLimit: LIMITS.importBytes,
     query: importQuerySchema,
     reply: importReportSchema,
-    handle: ({ context, caller, file, query }) => importEmployees(context, caller, file, query),
+    async handle({ context, caller, file, query }) {
+      await adminRateLimits.import.spend(context.db, caller.user.id);
+      return importEmployees(context, caller, file, query);
+    },
   }),
   route({
     method: "get",
@@ -96,7 +100,10 @@ export const directoryRoutes = [
     access: "admin",
     body: binRangeSchema,
     reply: generatedBinsSchema,
-    handle: ({ context, caller, body }) => generateBins(context, caller, body),
+    async handle({ context, caller, body }) {
+      await adminRateLimits.binGeneration.spend(context.db, caller.user.id);
+      return generateBins(context, caller, body);
+    },
   }),
   route({
     method: "get",
@@ -105,8 +112,10 @@ export const directoryRoutes = [
     access: "admin",
     query: binLabelQuerySchema,
     reply: "application/pdf",
-    handle: async ({ context, caller, query, response }) =>
-      sendPdf(response, "bin-labels.pdf", await binLabels(context, caller, query)),
+    async handle({ context, caller, query, response }) {
+      await adminRateLimits.binLabels.spend(context.db, caller.user.id);
+      return sendPdf(response, "bin-labels.pdf", await binLabels(context, caller, query));
+    },
   }),
   route({
     method: "get",

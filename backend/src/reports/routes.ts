@@ -8,6 +8,7 @@ import {
   textField,
 } from "@handtrail/domain";
 import { z } from "zod";
+import { adminRateLimits } from "../company/adminRateLimits";
 import { openRoute, type Route, route } from "../http/route";
 import { issueExportLink, redeemExportLink } from "./exportLinks";
 import { overviewOf } from "./overview";
@@ -36,8 +37,10 @@ function routesOf<Filters extends DaySpan, Row extends { createdAt: string }, Li
       access: "admin",
       query: filters,
       reply: "text/csv",
-      handle: ({ context, caller, query, response }) =>
-        exportRegister(register, context, caller, query, response),
+      async handle({ context, caller, query, response }) {
+        await adminRateLimits.export.spend(context.db, caller.user.id);
+        await exportRegister(register, context, caller, query, response);
+      },
     }),
     route({
       method: "post",
@@ -48,6 +51,7 @@ function routesOf<Filters extends DaySpan, Row extends { createdAt: string }, Li
       reply: exportLinkSchema,
       async handle({ context, caller, body }) {
         // Whatever would refuse the download is refused now, where the console can show it.
+        await adminRateLimits.export.spend(context.db, caller.user.id);
         await registerPage(register, context.db, caller, { ...body, limit: 1 });
         return { url: await issueExportLink(context, caller, name, body) };
       },
