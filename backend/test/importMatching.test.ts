@@ -155,3 +155,15 @@ test("a running import shows its progress and none of its rows, and one that is 
   expect((await acme.load(csvOf(staffRows(1500)))).counts.new).toBe(1500);
   expect(await progress(acme)).toEqual({ saved: 0, total: 0 });
 });
+
+test.each(["12,001", "12 001", "12.001", "12’001", "１２００１"])(
+  "the formatted staff number %s matches the stored 12001",
+  async (staffNo) => {
+    const acme = await importingCompany(server);
+    await acme.load("Staff no;Name\n12001;Ann Reed");
+
+    const { counts } = await acme.preview(`Staff no;Name\n${staffNo};Ann Reed`);
+
+    expect(counts).toMatchObject({ new: 0, unchanged: 1 });
+  },
+);

@@ -25,6 +25,13 @@ export function bareNumber(text: string): string {
   return text.replace(/^(\d+)\.0$/, "$1");
 }
 
+/** Removes number formatting: "12,001", "12 001", "12.001" and full-width digits all give "12001". */
+export function stripNumberFormat(text: string): string {
+  const normalized = text.normalize("NFKC");
+  const hasDigitGroups = /^\d{1,3}([ ,.'’]\d{3})+$/.test(normalized);
+  return hasDigitGroups ? normalized.replace(/\D/g, "") : normalized;
+}
+
 /** The address in "Ann Reed <ann@example.com>" or "mailto:ann@example.com". */
 export function bareEmail(text: string): string {
   return text.replace(/^[^<>]*<([^<>]*)>$/, "$1").replace(/^mailto:/i, "");

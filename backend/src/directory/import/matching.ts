@@ -1,12 +1,18 @@
 import { type Employee, foldName } from "@handtrail/domain";
+import { stripNumberFormat } from "./cells";
 import { forEachSharing, groupsOf, type KeyOf, type Meeting, Pairing } from "./pairing";
 import type { Person } from "./people";
 
 const byName: KeyOf = ({ name }) => foldName(name) || name;
 const byDepartment: KeyOf = ({ name, department = "" }) => foldName(`${name}\n${department}`);
 const byDesk: KeyOf = (one) => `${byDepartment(one)}\n${foldName(one.desk ?? "")}`;
-/** A spreadsheet drops the leading zeros of a number when it opens a CSV file. */
-const byBareNumber: KeyOf = ({ staffNo }) => staffNo?.toLowerCase().replace(/^0+(?=.)/, "");
+const getUnformattedStaffNo = ({ staffNo }: Person | Employee): string =>
+  stripNumberFormat(staffNo ?? "");
+/** A spreadsheet may drop a staff number's leading zeros or add thousands separators. */
+const byBareNumber: KeyOf = (person) =>
+  getUnformattedStaffNo(person)
+    .toLowerCase()
+    .replace(/^0+(?=.)/, "");
 
 const isOneToOne = ({ people, employees }: Meeting): boolean =>
   people.length === 1 && employees.length === 1;
@@ -63,8 +69,9 @@ async function pairByNumber(pairing: Pairing, directory: Employee[]): Promise<vo
         `${employee.name} has the staff number ${employee.staffNo}. If this is the same person, write it exactly so; if not, list them both.`,
       );
     pairing.pair(person, employee);
-    if (`${person.staffNo}`.length <= `${employee.staffNo}`.length)
-      person.staffNo = employee.staffNo;
+    const restoresLeadingZeros =
+      getUnformattedStaffNo(person).length > getUnformattedStaffNo(employee).length;
+    if (!restoresLeadingZeros) person.staffNo = employee.staffNo;
   });
 }
 
