@@ -1,9 +1,14 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js";
+import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js";
 import { z } from "zod";
 import { lineField } from "./fields";
 import { refuseField } from "./refusal";
 
 export const BAD_PHONE = "Enter a valid phone number, with its country code if it is from abroad.";
+
+/** Returns every ISO 3166 code that `countryField` accepts. */
+export function getCountryCodes(): string[] {
+  return getCountries();
+}
 
 export const countryField = z
   .string("Choose a country.")

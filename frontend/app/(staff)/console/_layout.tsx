@@ -1,1 +1,3 @@
-export { ConsoleShell as default } from "../../../src/components/console/ConsoleShell";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("ConsoleShell");

@@ -1,1 +1,3 @@
-export { CompanyPage as default } from "../../../src/components/console/company/CompanyPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("CompanyPage");

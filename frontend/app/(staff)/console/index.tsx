@@ -1,1 +1,3 @@
-export { OverviewPage as default } from "../../../src/components/console/overview/OverviewPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("OverviewPage");

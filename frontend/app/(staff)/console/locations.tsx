@@ -1,1 +1,3 @@
-export { LocationsPage as default } from "../../../src/components/console/setup/LocationsPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("LocationsPage");

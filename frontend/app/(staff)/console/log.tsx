@@ -1,1 +1,3 @@
-export { LogPage as default } from "../../../src/components/console/company/LogPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("LogPage");

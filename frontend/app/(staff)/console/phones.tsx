@@ -1,1 +1,3 @@
-export { PhonesPage as default } from "../../../src/components/console/setup/PhonesPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("PhonesPage");

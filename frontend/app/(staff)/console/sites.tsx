@@ -1,1 +1,3 @@
-export { SitesPage as default } from "../../../src/components/console/company/SitesPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("SitesPage");

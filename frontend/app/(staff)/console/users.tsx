@@ -1,1 +1,3 @@
-export { UsersPage as default } from "../../../src/components/console/people/UsersPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("UsersPage");

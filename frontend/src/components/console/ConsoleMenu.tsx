@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { Link, usePathname } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
 import mark from "../../../assets/mark.png";
 import { corner, font, palette, space, target } from "../../../constants/tokens";
@@ -12,12 +12,23 @@ import { SIDEBAR_WIDTH } from "./room";
 
 function MenuLink({ label, href, icon, onPress }: MenuEntry & { onPress?(): void }): ReactNode {
   const here = isAt(usePathname(), href);
+  const [isHovered, setIsHovered] = useState(false);
   return (
     <Link href={href} asChild {...(onPress && { onPress })}>
-      <Pressable aria-current={here ? "page" : undefined} style={styles.link}>
+      <Pressable
+        aria-current={here ? "page" : undefined}
+        onHoverIn={() => setIsHovered(true)}
+        onHoverOut={() => setIsHovered(false)}
+        style={styles.link}
+      >
         {({ pressed }) => (
           <View
-            style={[styles.entry, !!onPress && styles.touched, (here || pressed) && styles.here]}
+            style={[
+              styles.entry,
+              !!onPress && styles.touched,
+              isHovered && styles.hovered,
+              (here || pressed) && styles.here,
+            ]}
           >
             <View style={[styles.square, here && styles.squareHere]}>
               <Icon name={icon} size={16} color={here ? palette.card : palette.teal} />
@@ -95,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
   },
   touched: { minHeight: target.thumb },
+  hovered: { backgroundColor: palette.page },
   here: { backgroundColor: palette.tealWash },
   square: {
     width: 30,

@@ -30,6 +30,7 @@ export function ConsolePage({
   useEffect(() => start.current?.focus(), []);
   return (
     <View role="main" style={styles.fill}>
+      <title>{`${title} · Handtrail`}</title>
       <OfflineBanner />
       <ScrollView
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { ROLE_NAMES } from "@handtrail/domain";
-import { Redirect, router, Slot } from "expo-router";
+import { router, Slot } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Modal, Pressable, StyleSheet, Text, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
@@ -25,7 +25,12 @@ function TopBar({ onMenu }: { onMenu?(): void }): ReactNode {
         {company.name}
       </Text>
       {onMenu ? <IconButton {...TO_APP} /> : <Button look="plain" {...TO_APP} />}
-      <View role="group" aria-label={`Signed in as ${user.name}`} style={styles.chip}>
+      <Pressable
+        role="button"
+        aria-label={`${user.name}: settings and sign-out`}
+        onPress={() => router.dismissTo("/settings")}
+        style={styles.chip}
+      >
         <Initials name={user.name} size={32} />
         {!onMenu && (
           <View style={styles.who}>
@@ -35,18 +40,16 @@ function TopBar({ onMenu }: { onMenu?(): void }): ReactNode {
             <Text style={font.fact}>{ROLE_NAMES[user.role]}</Text>
           </View>
         )}
-      </View>
+      </Pressable>
     </View>
   );
 }
 
-/** What surrounds every page of the console. It is for admins alone. */
+/** The console's layout: the menu and the top bar around the current page. */
 export function ConsoleShell(): ReactNode {
-  const { user } = useProfile();
   const { sidebar } = useRoom();
   const [menuOpen, setMenuOpen] = useState(false);
   const closeMenu = (): void => setMenuOpen(false);
-  if (user.role !== "admin") return <Redirect href="/" />;
   return (
     <SafeAreaView style={styles.shell}>
       {sidebar && <ConsoleMenu />}

@@ -86,13 +86,15 @@ export function ItemRow<Item>({
   const tools = buttons.length > 0 && (
     <View role="cell" style={styles.buttons}>
       {buttons.map(({ icon, label, onPress }) => (
-        <IconButton
-          key={icon}
-          icon={icon}
-          color={palette.secondary}
-          label={label(item)}
-          onPress={() => onPress(item)}
-        />
+        // react-native-web does not forward `title`, which gives the icon its tooltip.
+        <div key={icon} title={label(item)}>
+          <IconButton
+            icon={icon}
+            color={palette.secondary}
+            label={label(item)}
+            onPress={() => onPress(item)}
+          />
+        </div>
       ))}
     </View>
   );

@@ -1,1 +1,3 @@
-export { ImportPage as default } from "../../../../src/components/console/setup/ImportPage";
+import { createConsoleRoute } from "../../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("ImportPage");

@@ -1,1 +1,3 @@
-export { EmployeesPage as default } from "../../../../src/components/console/setup/EmployeesPage";
+import { createConsoleRoute } from "../../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("EmployeesPage");

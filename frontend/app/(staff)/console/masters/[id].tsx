@@ -1,1 +1,3 @@
-export { MasterPage as default } from "../../../../src/components/console/records/MasterPages";
+import { createConsoleRoute } from "../../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("MasterPage");

@@ -1,1 +1,3 @@
-export { MasterListPage as default } from "../../../../src/components/console/records/MasterPages";
+import { createConsoleRoute } from "../../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("MasterListPage");

@@ -1,1 +1,3 @@
-export { OrderListPage as default } from "../../../../src/components/console/records/OrderPages";
+import { createConsoleRoute } from "../../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("OrderListPage");

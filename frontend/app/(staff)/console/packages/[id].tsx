@@ -1,1 +1,3 @@
-export { ParcelPage as default } from "../../../../src/components/console/records/ParcelPages";
+import { createConsoleRoute } from "../../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("ParcelPage");

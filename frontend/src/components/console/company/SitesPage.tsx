@@ -5,10 +5,11 @@ import { useEntry } from "../../../hooks/useEntry";
 import { type Editor, useEditor } from "../../../store/editor";
 import { useProfile } from "../../../store/shift";
 import { Button } from "../../Button";
-import { Field } from "../../Field";
+import { ChoiceField, Field } from "../../Field";
 import { FormDialog } from "../../FormDialog";
 import { ConsolePage } from "../ConsolePage";
 import { DataTable } from "../DataTable";
+import { COUNTRY_OPTIONS, getCountryName } from "./countries";
 
 function useSiteEditor(): Editor<Site> {
   return useEditor(
@@ -36,13 +37,7 @@ function SiteDialog({ site, onClose }: { site?: Site; onClose(): void }): ReactN
         label="Address"
         placeholder="Shown on labels and in pickup messages"
       />
-      <Field
-        form={form}
-        name="country"
-        label="Country code"
-        placeholder="Two letters, such as GB"
-        autoCapitalize="characters"
-      />
+      <ChoiceField form={form} name="country" label="Country" options={COUNTRY_OPTIONS} />
     </FormDialog>
   );
 }
@@ -63,7 +58,7 @@ export function SitesPage(): ReactNode {
         columns={[
           { heading: "Name", share: 2, cell: ({ name }) => name },
           { heading: "Address", share: 3, cell: ({ address }) => address },
-          { heading: "Country", cell: ({ country }) => country },
+          { heading: "Country", share: 1.5, cell: ({ country }) => getCountryName(country) },
         ]}
         buttons={[
           {

@@ -64,6 +64,12 @@ export function UserDialog({ user, onClose }: { user?: User; onClose(): void }):
       {!withWork.includes(role) && (
         <Notice tone="warning" message="This role's module is off. Turn it on under Company." />
       )}
+      {user?.id === me.id && role !== "admin" && (
+        <Notice
+          tone="warning"
+          message="You will lose this console, and only another admin can give it back."
+        />
+      )}
       <ChoiceField form={form} name="siteId" label="Site" options={useSiteOptions()} />
     </FormDialog>
   );

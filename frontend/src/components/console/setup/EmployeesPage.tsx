@@ -1,25 +1,22 @@
-import { countOf, type Employee, type EmployeeQuery, takesParcels } from "@handtrail/domain";
+import { countOf, type Employee, takesParcels } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { employeePage } from "../../../api/directory";
-import { useSettled } from "../../../hooks/useSettled";
 import { useEmployeeEditor } from "../../../store/directory";
 import { useRemoteList } from "../../../store/remote";
 import { useWorkView } from "../../../store/shift";
 import { Button, ButtonRow } from "../../Button";
-import { Chips, type Option, optionsOf } from "../../Chips";
+import { optionsOf } from "../../Chips";
 import { EraseDialog } from "../../custody/EraseDialog";
 import { EmployeeDialog } from "../../directory/EmployeeDialog";
 import { Pill } from "../../Pill";
-import { SearchBox } from "../../SearchBox";
-import { Abreast, ConsolePage } from "../ConsolePage";
+import { ConsolePage } from "../ConsolePage";
 import { DataTable } from "../DataTable";
+import { FilterRow, NarrowingFilter, nothingMatches, SearchFilter } from "../filters/FilterBoxes";
+import { useFilters } from "../filters/useFilters";
 import type { RowButton, TableColumn } from "../TableRows";
 
-const STANDINGS: Option<EmployeeQuery["standing"]>[] = [
-  { value: undefined, label: "All" },
-  ...optionsOf({ active: "Active", inactive: "Inactive", deleted: "Deleted" }),
-];
+const STATUS_OPTIONS = optionsOf({ active: "Active", inactive: "Inactive", deleted: "Deleted" });
 
 function Standing({ employee }: { employee: Employee }): ReactNode {
   if (takesParcels(employee)) return <Pill tone="good" label="Active" />;
@@ -38,16 +35,14 @@ const COLUMNS: TableColumn<Employee>[] = [
 const openImport = (): void => router.navigate("/console/employees/import");
 
 export function EmployeesPage(): ReactNode {
-  const [typed, setTyped] = useState("");
-  const [standing, setStanding] = useState<EmployeeQuery["standing"]>();
+  const filters = useFilters("query", "standing");
   const [editing, setEditing] = useState<{ employee?: Employee }>();
   const [erasing, setErasing] = useState<Employee>();
-  const query = useSettled(typed.trim());
-  const list = useRemoteList(["/employees", query, standing], (backend, cursor) =>
-    backend.call(employeePage({ query, standing, cursor })),
+  const list = useRemoteList(["/employees", filters.values], (backend, cursor) =>
+    backend.call(employeePage({ ...filters.values, cursor })),
   );
   const { employees, complete } = useWorkView().holdings;
-  const keeping: RowButton<Employee>[] = [
+  const editButtons: RowButton<Employee>[] = [
     {
       icon: "pencil-outline",
       label: ({ name }) => `Edit ${name}`,
@@ -76,30 +71,30 @@ export function EmployeesPage(): ReactNode {
         </ButtonRow>
       }
     >
-      <Abreast least={320}>
-        <SearchBox
+      <FilterRow>
+        <SearchFilter
           label="Name, department, staff number or email"
-          value={typed}
-          onChangeText={setTyped}
+          {...filters.control("query")}
         />
-        <Chips label="Status" options={STANDINGS} value={standing} onChange={setStanding} />
-      </Abreast>
+        <NarrowingFilter
+          label="Status"
+          all="Active and inactive"
+          options={STATUS_OPTIONS}
+          {...filters.control("standing")}
+        />
+      </FilterRow>
       <DataTable
-        key={`${standing} ${query}`}
         label="Employees"
         list={list}
+        paging={filters.paging}
         columns={COLUMNS}
         buttons={[
-          ...(standing === "deleted" ? [] : keeping),
+          ...(filters.values.standing === "deleted" ? [] : editButtons),
           { icon: "eye-off-outline", label: ({ name }) => `Erase ${name}`, onPress: setErasing },
         ]}
         blank={
-          query || standing
-            ? {
-                icon: "search-outline",
-                title: "Nobody matches",
-                hint: "Check the spelling, or choose another status.",
-              }
+          filters.any
+            ? nothingMatches(filters.clear)
             : {
                 icon: "people-outline",
                 title: "No employees yet",

@@ -1,5 +1,5 @@
 import { countOf, type ImportProgress, LIMITS } from "@handtrail/domain";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space } from "../../../../constants/tokens";
@@ -11,6 +11,7 @@ import { Notice } from "../../Notice";
 import { Toggle } from "../../Toggle";
 import { ConsolePage, Panel } from "../ConsolePage";
 import { ImportColumns } from "./ImportColumns";
+import { ImportExample } from "./ImportExample";
 import { ImportRows } from "./ImportRows";
 import { useImport } from "./useImport";
 
@@ -33,8 +34,12 @@ function SavingBar({ saved = 0, total = 0 }: Partial<ImportProgress>): ReactNode
 }
 
 export function ImportPage(): ReactNode {
-  const job = useImport(() => router.dismissTo(EMPLOYEES));
-  const { file, preview, checking, error, save, deactivateMissing } = job;
+  const navigation = useNavigation();
+  const job = useImport(() => {
+    // The admin may have opened another page while a long import was saving.
+    if (navigation.isFocused()) router.dismissTo(EMPLOYEES);
+  });
+  const { file, preview, lastPreview, checking, error, save, deactivateMissing } = job;
   const counts = preview && !preview.question ? preview.counts : undefined;
   const changes = counts
     ? counts.new + counts.changed + (deactivateMissing ? counts.missing : 0)
@@ -69,9 +74,12 @@ export function ImportPage(): ReactNode {
         }
       >
         {!counts && fault}
-        {checking && !preview && <Loading />}
-        {preview && <ImportColumns preview={preview} choices={job.choices} onChoose={job.choose} />}
+        {checking && !lastPreview && <Loading />}
+        {lastPreview && (
+          <ImportColumns preview={lastPreview} choices={job.choices} onChoose={job.choose} />
+        )}
       </Panel>
+      {!file && <ImportExample />}
       {counts && (
         <Panel
           title="Preview"

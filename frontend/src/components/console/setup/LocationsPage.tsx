@@ -7,19 +7,27 @@ import {
   type StorageLocation,
 } from "@handtrail/domain";
 import { type ReactNode, useState } from "react";
+import { Unreachable } from "../../../api/backend";
 import { binLabelsUrl } from "../../../api/directory";
 import { useTask } from "../../../hooks/useTask";
 import { printPdf } from "../../../lib/documents";
 import { useBins } from "../../../store/bins";
 import { useLocationEditor } from "../../../store/directory";
-import { useProfile, useShift, useWorkView } from "../../../store/shift";
+import { useOffline, useProfile, useShift, useWorkView } from "../../../store/shift";
 import { Button } from "../../Button";
 import { LocationDialog } from "../../directory/LocationDialog";
-import { ChoiceBox } from "../../Field";
 import { Pill } from "../../Pill";
-import { SearchBox } from "../../SearchBox";
-import { Abreast, ConsolePage } from "../ConsolePage";
+import { ConsolePage } from "../ConsolePage";
 import { DataTable } from "../DataTable";
+import {
+  ChoiceFilter,
+  FilterRow,
+  NarrowingFilter,
+  nothingMatches,
+  SearchFilter,
+  useSiteOptions,
+} from "../filters/FilterBoxes";
+import { useFilters } from "../filters/useFilters";
 import type { TableColumn } from "../TableRows";
 import { BinRangeDialog } from "./BinRangeDialog";
 
@@ -37,16 +45,18 @@ export function LocationsPage(): ReactNode {
   const shift = useShift();
   const { user, sites } = useProfile();
   const { remove } = useLocationEditor();
-  const [siteId, setSiteId] = useState(user.siteId);
-  const [wantedZone, setZone] = useState("");
-  const [query, setQuery] = useState("");
+  const isOffline = useOffline();
+  const filters = useFilters("query", "zone", "siteId");
+  const siteOptions = useSiteOptions();
+  const siteId = sites.find(({ id }) => id === filters.values.siteId)?.id ?? user.siteId;
+  const query = filters.values.query ?? "";
   const [editing, setEditing] = useState<{ location?: StorageLocation }>();
   const [generating, setGenerating] = useState(false);
 
   const { complete } = useWorkView().holdings;
   const bins = useBins(siteId);
   const zones = [...new Set(bins.map((bin) => bin.zone))];
-  const zone = zones.includes(wantedZone) ? wantedZone : "";
+  const zone = zones.find((name) => name === filters.values.zone) ?? "";
   const shown = findBins(bins, query).filter((bin) => !zone || bin.zone === zone);
   const print = useTask(async (which: BinLabelQuery) => {
     const url = binLabelsUrl({ siteId, ...which });
@@ -81,33 +91,32 @@ export function LocationsPage(): ReactNode {
         </>
       }
     >
-      <Abreast least={150}>
-        {sites.length > 1 && (
-          <ChoiceBox
+      <FilterRow>
+        <SearchFilter label="Search locations" {...filters.control("query")} />
+        <NarrowingFilter
+          label="Zone"
+          all="All zones"
+          options={zones.map((value) => ({ value, label: value }))}
+          value={zone}
+          onChange={filters.control("zone").onChange}
+        />
+        {siteOptions.length > 1 && (
+          <ChoiceFilter
             label="Site"
-            options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+            options={siteOptions}
             value={siteId}
-            onChange={setSiteId}
+            onChange={filters.control("siteId").onChange}
           />
         )}
-        <ChoiceBox
-          label="Zone"
-          options={["", ...zones].map((value) => ({ value, label: value || "All zones" }))}
-          value={zone}
-          onChange={setZone}
-        />
-        <SearchBox
-          label="Search"
-          hideLabel={false}
-          placeholder="A-3"
-          value={query}
-          onChangeText={setQuery}
-        />
-      </Abreast>
+      </FilterRow>
       <DataTable
-        key={`${siteId} ${zone} ${query}`}
         label="Locations"
-        list={{ items: complete || bins.length > 0 ? shown : undefined }}
+        list={{
+          items: complete || bins.length > 0 ? shown : undefined,
+          error: !complete && isOffline ? new Unreachable() : null,
+          reload: () => void shift.courier.syncNow(),
+        }}
+        paging={filters.paging}
         columns={COLUMNS}
         buttons={[
           {
@@ -124,11 +133,7 @@ export function LocationsPage(): ReactNode {
         ]}
         blank={
           bins.length > 0
-            ? {
-                icon: "search-outline",
-                title: "No location matches",
-                hint: "Check the spelling, or choose another zone.",
-              }
+            ? nothingMatches(() => filters.control("query").onChange(""))
             : {
                 icon: "location-outline",
                 title: "No locations yet",

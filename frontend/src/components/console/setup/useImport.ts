@@ -32,6 +32,8 @@ export interface EmployeeImport {
   setDeactivateMissing(value: boolean): void;
   /** The last one stays on show while `checking`. */
   preview?: ImportReport;
+  /** The file's last successful preview. Kept after an error, so that a rejected choice can be changed. */
+  lastPreview?: ImportReport;
   checking: boolean;
   checkAgain(): unknown;
   error: unknown;
@@ -64,6 +66,7 @@ export function useImport(onSaved: () => void): EmployeeImport {
   const [choices, choose] = useState<ImportChoices>({});
   const [deactivateMissing, setDeactivateMissing] = useState(false);
   const [failure, setFailure] = useState<unknown>();
+  const [lastPreview, setLastPreview] = useState<ImportReport>();
   const options = { ...choices, deactivateMissing };
 
   const preview = useQuery({
@@ -79,6 +82,7 @@ export function useImport(onSaved: () => void): EmployeeImport {
     staleTime: "static",
     gcTime: 0,
   });
+  if (preview.data && preview.data !== lastPreview) setLastPreview(preview.data);
 
   const save = useTask(async () => {
     if (!file || !preview.data) return;
@@ -114,6 +118,7 @@ export function useImport(onSaved: () => void): EmployeeImport {
     if (!picked) return;
     setFailure(undefined);
     choose({});
+    setLastPreview(undefined);
     setFile({ ...picked, id: shift.device.newId() });
   }
 
@@ -125,6 +130,7 @@ export function useImport(onSaved: () => void): EmployeeImport {
     deactivateMissing,
     setDeactivateMissing,
     preview: preview.data,
+    lastPreview,
     checking: preview.isFetching,
     checkAgain: () => (setFailure(undefined), preview.refetch()),
     error: failure ?? preview.error,
