@@ -63,3 +63,18 @@ test("one admin's rate limit does not affect another admin", async () => {
 
   expect((await exportPackages(await hire("admin"))).status).toBe(200);
 });
+
+test("a ninth concurrent import gets 429", async () => {
+  const { admin } = await server.company();
+  let uploads;
+
+  const firstResponse = await server.context.db.transaction(async (tx) => {
+    // An import writes to admin_log, so none can finish until this transaction ends.
+    await tx.rows("LOCK admin_log");
+    uploads = Array.from({ length: 9 }, () => admin.upload("/employees/import", "Name\nAnn Reed"));
+    return Promise.race(uploads);
+  });
+  await Promise.all(uploads);
+
+  expect(firstResponse.status).toBe(429);
+});

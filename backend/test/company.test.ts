@@ -148,6 +148,6 @@ test("a test message is sent, or says why not", async () => {
   expect((await send("email", admin.email)).message).toContain("SMTP 550");
   expect((await send("sms", "07400 123456")).message).toContain("HTTP 401");
   server.context.texter = null;
-  expect((await send("sms", "07400 123456")).message).toContain("SMS_URL");
+  expect((await send("sms", "07400 123456")).message).toContain("no SMS gateway");
   expect(await logOf(admin)).toHaveLength(2);
 });

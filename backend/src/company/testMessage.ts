@@ -14,7 +14,7 @@ async function deliver(
   const words = `This is a test from Handtrail. Messages from ${sender} reach you here.`;
   if (channel === "email") return mailer.send(letter(to, sender, "Handtrail test mail", [words]));
   if (!texter)
-    refuse("not_sent", "This server has no SMS gateway. Ask its operator to set SMS_URL.");
+    refuse("not_sent", "This server has no SMS gateway. Ask whoever runs it to set one up.");
   return texter.send(to, words);
 }
 

@@ -5,6 +5,7 @@ import {
   type ImportReport,
   importTally,
   LIMITS,
+  Refusal,
   refuse,
 } from "@handtrail/domain";
 import type { Caller } from "../../auth/caller";
@@ -19,6 +20,8 @@ import { announceProgress } from "./progress";
 import { sheetsIn } from "./sheet";
 
 const SAVED_AT_ONCE = 1000;
+/** Each pending import holds its file, of up to `LIMITS.importBytes`, in memory. */
+const MAX_PENDING_IMPORTS = 8;
 
 function reportOf(
   layout: Layout,
@@ -97,10 +100,18 @@ async function runImport(
 }
 
 let lastImport: Promise<unknown> = Promise.resolve();
+let pendingImportCount = 0;
 
-/** A process runs one import at a time, so that many cost no more memory or connections than one. */
-export const importEmployees: typeof runImport = (...call) => {
+/** Runs one import at a time per process, which bounds memory and database connections. */
+export const importEmployees: typeof runImport = async (...call) => {
+  if (pendingImportCount >= MAX_PENDING_IMPORTS)
+    throw new Refusal(
+      429,
+      "too_many",
+      "The server is busy with other imports. Try again in a minute.",
+    );
+  pendingImportCount++;
   const report = lastImport.then(() => runImport(...call));
-  lastImport = Promise.allSettled([report]).then(() => undefined);
+  lastImport = Promise.allSettled([report]).then(() => pendingImportCount--);
   return report;
 };
