@@ -57,6 +57,26 @@ test.describe("packages", () => {
     await expect(page).toHaveURL(/\/console\/packages$/);
   });
 
+  test("a status filter stays selected after switching to a module without it", async ({
+    acme,
+    phone,
+  }) => {
+    const page = await phone(acme.admin, getConsoleOptions("/packages?status=delivered"));
+
+    await getSelect(page, "Module").selectOption("crossdock");
+
+    await expect(page).toHaveURL(/module=crossdock/);
+    await expect(getSelect(page, "Status")).toHaveValue("delivered");
+  });
+
+  test("the filters open from a button at phone width", async ({ acme, phone }) => {
+    const page = await phone(acme.admin, { path: "/console/packages?status=delivered" });
+
+    await tap(page, "Filters (1)");
+
+    await expect(getSelect(page, "Status")).toHaveValue("delivered");
+  });
+
   test("the CSV export holds only the rows that match the filters", async ({ acme, phone }) => {
     await acme.clerk.receive({ trackingNo: "FIRST-1" });
     await acme.clerk.receive({ trackingNo: "SECOND-2" });

@@ -14,8 +14,10 @@ function MenuLink({ label, href, icon, onPress }: MenuEntry & { onPress?(): void
   const here = isAt(usePathname(), href);
   const [isHovered, setIsHovered] = useState(false);
   return (
-    <Link href={href} asChild {...(onPress && { onPress })}>
+    <Link href={href} asChild>
+      {/* On Link, onPress would replace the router's handler and cause a full page load. */}
       <Pressable
+        onPress={onPress}
         aria-current={here ? "page" : undefined}
         onHoverIn={() => setIsHovered(true)}
         onHoverOut={() => setIsHovered(false)}

@@ -2,7 +2,7 @@ import { router, useNavigation } from "expo-router";
 import { Children, type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space } from "../../../constants/tokens";
-import { IconButton } from "../Button";
+import { ButtonRow, IconButton } from "../Button";
 import { OfflineBanner } from "../OfflineBanner";
 import { useRoom } from "./room";
 
@@ -52,7 +52,11 @@ export function ConsolePage({
             </Text>
             {!!subtitle && <Text style={font.line}>{subtitle}</Text>}
           </View>
-          {actions}
+          {!!actions && (
+            <View style={styles.actions}>
+              <ButtonRow>{actions}</ButtonRow>
+            </View>
+          )}
         </View>
         {children}
       </ScrollView>
@@ -121,8 +125,15 @@ const styles = StyleSheet.create({
   body: { width: "100%", maxWidth: 1400, alignSelf: "center", padding: space.lg, gap: space.lg },
   wideBody: { padding: space.xl },
   start: { outlineWidth: 0, outlineStyle: "solid" },
-  head: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    rowGap: space.md,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
+  actions: { maxWidth: "100%" },
   panel: { ...bordered, flexGrow: 1, padding: space.lg, gap: space.md },
   rows: { marginHorizontal: -space.md, marginVertical: -space.xs },
   abreast: { flexDirection: "row", flexWrap: "wrap", gap: space.lg },

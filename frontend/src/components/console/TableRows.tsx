@@ -69,9 +69,14 @@ export function ItemRow<Item>({
     const value = column.cell(item);
     const names = index === 0;
     if (stacked && !names && !value && value !== 0) return null;
+    const stackedStyle = names ? styles.stackedTitleCell : styles.stackedCell;
     const content = <CellContent value={value} names={names} />;
     return (
-      <View key={column.heading} role="cell" style={[styles.cell, !stacked && widthOf(column)]}>
+      <View
+        key={column.heading}
+        role="cell"
+        style={[styles.cell, stacked ? stackedStyle : [styles.columnCell, widthOf(column)]]}
+      >
         {stacked && !names && <Text style={styles.caption}>{column.heading}</Text>}
         {names && href ? (
           <Link href={href} asChild>
@@ -84,7 +89,7 @@ export function ItemRow<Item>({
     );
   });
   const tools = buttons.length > 0 && (
-    <View role="cell" style={styles.buttons}>
+    <View role="cell" style={[styles.buttons, stacked && styles.stackedButtons]}>
       {buttons.map(({ icon, label, onPress }) => (
         // react-native-web does not forward `title`, which gives the icon its tooltip.
         <div key={icon} title={label(item)}>
@@ -100,11 +105,23 @@ export function ItemRow<Item>({
   );
 
   const look = [styles.ruled, stacked ? styles.stack : styles.row];
+  // A stacked row has its buttons beside the first cell.
+  const content = stacked ? (
+    <>
+      {cells[0]}
+      {tools}
+      {cells.slice(1)}
+    </>
+  ) : (
+    <>
+      {cells}
+      {tools}
+    </>
+  );
   if (!href)
     return (
       <View role="row" style={look}>
-        {cells}
-        {tools}
+        {content}
       </View>
     );
   return (
@@ -117,8 +134,7 @@ export function ItemRow<Item>({
       onHoverOut={() => setHovered(false)}
       style={({ pressed }) => [look, (hovered || pressed) && styles.lit]}
     >
-      {cells}
-      {tools}
+      {content}
     </Pressable>
   );
 }
@@ -132,16 +148,26 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
-  stack: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+  stack: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
   // The first row's rule hides under the card's edge.
   ruled: { marginTop: -1, borderTopWidth: 1, borderColor: palette.rule },
   lit: { backgroundColor: palette.page },
   head: { minHeight: 40, backgroundColor: palette.muted },
   heading: { ...font.tag, letterSpacing: 0.5, textTransform: "uppercase" },
   cell: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  caption: { ...font.tag, width: 88, flexShrink: 0 },
+  columnCell: { paddingVertical: space.xs },
+  stackedTitleCell: { flex: 1 },
+  stackedCell: { width: "100%" },
+  caption: { ...font.tag, minWidth: 88, maxWidth: "45%", flexShrink: 0 },
   text: { ...font.line, flexShrink: 1, color: palette.text },
   hug: { flexShrink: 1 },
   link: { flexShrink: 1, minHeight: space.xl, justifyContent: "center", borderRadius: corner.sm },
   buttons: { flexDirection: "row", justifyContent: "flex-end" },
+  stackedButtons: { marginVertical: -space.sm, marginRight: -space.md },
 });

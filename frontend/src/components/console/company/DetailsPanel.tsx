@@ -11,12 +11,13 @@ import { FormDialog } from "../../FormDialog";
 import { Row } from "../../Row";
 import { EditablePanel } from "./EditablePanel";
 
-const PLACE = /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 const zoneName = (zone: string): string => zone.replaceAll("_", " ");
 
 function zoneOptions(current: string): Option<string>[] {
-  const zones = new Set([...moment.tz.names().filter((zone) => PLACE.test(zone)), "UTC", current]);
-  return [...zones].map((value) => ({ value, label: zoneName(value) }));
+  // moment.tz.names() also has obsolete aliases, such as Asia/Calcutta.
+  const countryZones = moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code));
+  const zones = new Set([...countryZones, "UTC", current]);
+  return [...zones].sort().map((value) => ({ value, label: zoneName(value) }));
 }
 
 function DetailsDialog({ onClose }: { onClose(): void }): ReactNode {

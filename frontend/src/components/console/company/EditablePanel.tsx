@@ -13,7 +13,7 @@ export function EditablePanel({
   return (
     <Panel
       {...panel}
-      end={<IconButton icon="pencil-outline" label={label} onPress={() => setEditing(true)} />}
+      end={<IconButton icon="create-outline" label={label} onPress={() => setEditing(true)} />}
     >
       <PanelRows>{children}</PanelRows>
       {editing && <Form onClose={() => setEditing(false)} />}

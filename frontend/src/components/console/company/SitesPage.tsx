@@ -62,7 +62,7 @@ export function SitesPage(): ReactNode {
         ]}
         buttons={[
           {
-            icon: "pencil-outline",
+            icon: "create-outline",
             label: ({ name }) => `Edit ${name}`,
             onPress: (site) => setEditing({ site }),
           },

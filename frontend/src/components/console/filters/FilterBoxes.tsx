@@ -53,7 +53,11 @@ export function NarrowingFilter({
   ...box
 }: Labelled & { all: string; options: Option<string>[] }): ReactNode {
   if (options.length < 2 && !box.value) return null;
-  return <ChoiceFilter {...box} options={[{ value: "", label: all }, ...options]} />;
+  const choices = [{ value: "", label: all }, ...options];
+  // A bookmarked URL may name a deleted site or a disabled module, which must not display as `all`.
+  if (!choices.some(({ value }) => value === box.value))
+    choices.push({ value: box.value, label: "No longer available" });
+  return <ChoiceFilter {...box} options={choices} />;
 }
 
 export function useSiteOptions(): Option<string>[] {

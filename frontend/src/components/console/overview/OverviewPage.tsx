@@ -79,7 +79,7 @@ export function OverviewPage(): ReactNode {
       subtitle={
         isNew
           ? "Figures show here once parcels come in."
-          : `Days and times are those of ${company.timezone.replaceAll("_", " ")}.`
+          : `Dates and times are in the ${company.timezone.replaceAll("_", " ")} time zone.`
       }
     >
       {!done && <Awaiting error={error} retry={refetch} />}

@@ -74,7 +74,7 @@ export function UsersPage(): ReactNode {
           { heading: "Status", cell: (user) => <AccessPill user={user} /> },
         ]}
         buttons={[
-          { icon: "pencil-outline", label: ({ name }) => `Edit ${name}`, onPress: edit },
+          { icon: "create-outline", label: ({ name }) => `Edit ${name}`, onPress: edit },
           {
             icon: "ellipsis-horizontal-outline",
             label: ({ name }) => `Access for ${name}`,

@@ -39,15 +39,20 @@ export const PARCEL_COLUMNS: TableColumn<ParcelLine>[] = [
 
 export function ParcelListPage(): ReactNode {
   const when = useWhen();
-  const { module } = useFilters("module").values;
-  const modules = useProfile().modules.filter((one) => !module || one === module);
+  const { module, status } = useFilters("module", "status").values;
+  const { modules } = useProfile();
+  const moduleStatuses = statusFilters(modules.filter((name) => !module || name === module));
+  // The selected status stays listed after switching to a module that does not have it.
+  const statuses = statusFilters(modules).filter(
+    ({ value }) => value === status || moduleStatuses.some((option) => option.value === value),
+  );
   return (
     <RegisterPage
       byModule
       title="Packages"
       calls={registerCalls.packages}
       searchLabel="Number, employee, order or customer"
-      statuses={statusFilters(modules)}
+      statuses={statuses}
       columns={[...PARCEL_COLUMNS, { heading: "Received", cell: (line) => when(line.createdAt) }]}
       blank={{
         icon: "cube-outline",

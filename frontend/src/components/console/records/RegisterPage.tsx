@@ -10,6 +10,7 @@ import { Button } from "../../Button";
 import type { Option } from "../../Chips";
 import { ConsolePage } from "../ConsolePage";
 import { DataTable } from "../DataTable";
+import { CollapsibleFilters } from "../filters/CollapsibleFilters";
 import {
   DayFilter,
   FilterRow,
@@ -76,6 +77,7 @@ export function RegisterPage<Line extends { id: string }>({
           icon="download-outline"
           label="Export CSV"
           busy={download.busy}
+          disabled={list.items?.length === 0}
           onPress={download.run}
         />
       }
@@ -83,7 +85,9 @@ export function RegisterPage<Line extends { id: string }>({
       <FilterRow>
         <SearchFilter label={searchLabel} {...control("query")} />
       </FilterRow>
-      <FilterRow>
+      <CollapsibleFilters
+        activeCount={Object.keys(values).filter((name) => name !== "query").length}
+      >
         <DayFilter label="From" {...control("from")} />
         <DayFilter label="To" {...control("to")} />
         {byModule && <ModuleFilter {...control("module")} />}
@@ -94,7 +98,7 @@ export function RegisterPage<Line extends { id: string }>({
           {...control("status")}
         />
         <SiteFilter {...control("siteId")} />
-      </FilterRow>
+      </CollapsibleFilters>
       <DataTable
         label={title}
         list={list}

@@ -5,7 +5,7 @@ import { employeePage } from "../../../api/directory";
 import { useEmployeeEditor } from "../../../store/directory";
 import { useRemoteList } from "../../../store/remote";
 import { useWorkView } from "../../../store/shift";
-import { Button, ButtonRow } from "../../Button";
+import { Button } from "../../Button";
 import { optionsOf } from "../../Chips";
 import { EraseDialog } from "../../custody/EraseDialog";
 import { EmployeeDialog } from "../../directory/EmployeeDialog";
@@ -44,7 +44,7 @@ export function EmployeesPage(): ReactNode {
   const { employees, complete } = useWorkView().holdings;
   const editButtons: RowButton<Employee>[] = [
     {
-      icon: "pencil-outline",
+      icon: "create-outline",
       label: ({ name }) => `Edit ${name}`,
       onPress: (employee) => setEditing({ employee }),
     },
@@ -60,7 +60,7 @@ export function EmployeesPage(): ReactNode {
       title="Employees"
       subtitle={`${complete ? countOf(employees.filter(takesParcels).length, "person", "people") : "The people who"} can be assigned parcels`}
       actions={
-        <ButtonRow>
+        <>
           <Button
             look="outline"
             label="Add employee"
@@ -68,7 +68,7 @@ export function EmployeesPage(): ReactNode {
             onPress={() => setEditing({})}
           />
           <Button label="Import" icon="cloud-upload-outline" onPress={openImport} />
-        </ButtonRow>
+        </>
       }
     >
       <FilterRow>

@@ -24,9 +24,9 @@ export function ImportRows({
   const verdict = chosen ?? BY_URGENCY.find((one) => counts[one] > 0) ?? "unchanged";
   const names: Record<ImportVerdict, string> = {
     new: "New",
+    faulty: "Faulty",
     changed: "Changed",
     unchanged: "Unchanged",
-    faulty: "Faulty",
     missing: deactivateMissing ? "To deactivate" : "Not in the file",
   };
   const items = rows

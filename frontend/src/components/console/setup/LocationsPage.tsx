@@ -6,14 +6,14 @@ import {
   SIZE_NAMES,
   type StorageLocation,
 } from "@handtrail/domain";
+import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
-import { Unreachable } from "../../../api/backend";
 import { binLabelsUrl } from "../../../api/directory";
 import { useTask } from "../../../hooks/useTask";
 import { printPdf } from "../../../lib/documents";
 import { useBins } from "../../../store/bins";
 import { useLocationEditor } from "../../../store/directory";
-import { useOffline, useProfile, useShift, useWorkView } from "../../../store/shift";
+import { useProfile, useShift, useWorkView } from "../../../store/shift";
 import { Button } from "../../Button";
 import { LocationDialog } from "../../directory/LocationDialog";
 import { Pill } from "../../Pill";
@@ -45,7 +45,6 @@ export function LocationsPage(): ReactNode {
   const shift = useShift();
   const { user, sites } = useProfile();
   const { remove } = useLocationEditor();
-  const isOffline = useOffline();
   const filters = useFilters("query", "zone", "siteId");
   const siteOptions = useSiteOptions();
   const siteId = sites.find(({ id }) => id === filters.values.siteId)?.id ?? user.siteId;
@@ -54,6 +53,12 @@ export function LocationsPage(): ReactNode {
   const [generating, setGenerating] = useState(false);
 
   const { complete } = useWorkView().holdings;
+  // The rows come from the working set. This query only reports a failure of its first download.
+  const firstSync = useQuery({
+    queryKey: ["first sync"],
+    queryFn: () => shift.courier.catchUp().then(() => null),
+    enabled: !complete,
+  });
   const bins = useBins(siteId);
   const zones = [...new Set(bins.map((bin) => bin.zone))];
   const zone = zones.find((name) => name === filters.values.zone) ?? "";
@@ -113,8 +118,8 @@ export function LocationsPage(): ReactNode {
         label="Locations"
         list={{
           items: complete || bins.length > 0 ? shown : undefined,
-          error: !complete && isOffline ? new Unreachable() : null,
-          reload: () => void shift.courier.syncNow(),
+          error: complete ? null : firstSync.error,
+          reload: firstSync.refetch,
         }}
         paging={filters.paging}
         columns={COLUMNS}
@@ -125,7 +130,7 @@ export function LocationsPage(): ReactNode {
             onPress: ({ id }) => print.run({ locationId: id }),
           },
           {
-            icon: "pencil-outline",
+            icon: "create-outline",
             label: (bin) => `Edit ${binName(bin)}`,
             onPress: (location) => setEditing({ location }),
           },

@@ -7,7 +7,7 @@ import { useRemote } from "../../../store/remote";
 import { Awaiting } from "../../Blank";
 import { Notice } from "../../Notice";
 import { Row } from "../../Row";
-import { Abreast, ConsolePage, Panel } from "../ConsolePage";
+import { Abreast, ConsolePage, Panel, PanelRows } from "../ConsolePage";
 
 const STEPS = [
   {
@@ -56,14 +56,16 @@ export function PhonesPage(): ReactNode {
           {data?.qrImage === null && (
             <Notice
               tone="warning"
-              message="There is no code yet, because phones connect only over HTTPS. Ask whoever runs the server to give it a certificate and set PUBLIC_URL to its https:// address."
+              message="There is no code yet, because phones connect only over HTTPS. Ask whoever runs the server to give it an address that starts with https://"
             />
           )}
         </Panel>
         <Panel title="What to do">
-          {STEPS.map(({ how, ...step }, index) => (
-            <Row key={step.title} caption={`Step ${index + 1}`} facts={[how]} {...step} />
-          ))}
+          <PanelRows>
+            {STEPS.map(({ how, ...step }, index) => (
+              <Row key={step.title} caption={`Step ${index + 1}`} facts={[how]} {...step} />
+            ))}
+          </PanelRows>
         </Panel>
       </Abreast>
     </ConsolePage>
