@@ -131,7 +131,7 @@ test("Volume: receiving and assigning takes one tap a parcel, besides typing the
   await onServer(acme.clerk, "recipientEmployeeId").toEqual([...people.map(({ id }) => id), null]);
   expect(await taps()).toBe(4);
   await tap(page, "Finish run");
-  await page.getByRole("radio", { name: "Unknown name: 1" }).click();
+  await page.getByRole("radio", { name: "Unknown: 1" }).click();
   await expect(button(page, /VOL-1004.*Kim Nobody/)).toBeVisible();
 });
 
@@ -221,7 +221,10 @@ test("Volume: a round goes desk by desk offline, and what is left is held in a s
   await expect(button(page, /^Finance/)).toHaveText([/Desk 9.*Bo Lund/, /Desk 10.*Ann Reed/]);
 
   await page.context().setOffline(true);
-  for (const step of [/Bo Lund/, "Attempted", "Confirm attempt", /Ann Reed/]) await tap(page, step);
+  for (const step of [/Bo Lund/, "Attempted", "Confirm attempt"]) await tap(page, step);
+  await ready(page);
+  await wedge(page, "VOL-1002");
+  await expect(heading(page, "Deliver 2 parcels")).toBeVisible();
   await drawSignature(page);
   await field(page, "Signed by").fill("Cy Colleague");
   for (const step of ["Confirm delivery", "Unload the rest", "Hold"]) await tap(page, step);

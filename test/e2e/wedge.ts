@@ -6,12 +6,16 @@ const NAMED_KEYS = {
   "\t": { key: "Tab", windowsVirtualKeyCode: 9 },
 };
 
+// One CDP session per page, never detached: detaching resets the page's offline emulation.
+const cdpSessions = new WeakMap();
+
 /**
  * Scans as a hand scanner does, ten a second. Unlike Playwright's keyboard, it does not wait for the
  * page between keys. A `whole` scan comes as one string, as Android's scanner services send it.
  */
 export async function wedge(page, codes, { end = "\r", whole = false } = {}) {
-  const input = await page.context().newCDPSession(page);
+  const input = cdpSessions.get(page) ?? (await page.context().newCDPSession(page));
+  cdpSessions.set(page, input);
   const sent = [];
   for (const code of [codes].flat()) {
     if (whole) sent.push(input.send("Input.insertText", { text: code + end }));
@@ -27,7 +31,6 @@ export async function wedge(page, codes, { end = "\r", whole = false } = {}) {
     await sleep(100);
   }
   await Promise.all(sent);
-  await input.detach();
 }
 
 /** The time that a person needs between typing and pulling the trigger. */

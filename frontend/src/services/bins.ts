@@ -1,26 +1,27 @@
-import { binName, type Parcel, type ParcelStatus, type StorageLocation } from "@handtrail/domain";
-
-/** Compares names so that shelf or desk 10 comes after 9. */
-export const { compare: inWalkingOrder } = new Intl.Collator("en", { numeric: true });
+import {
+  binName,
+  findBins,
+  inShelfOrder,
+  type Parcel,
+  type ParcelStatus,
+  type StorageLocation,
+} from "@handtrail/domain";
 
 /** A site's storage locations, in the order of its shelves. */
 export function binsAt(locations: StorageLocation[], siteId: string): StorageLocation[] {
   return locations
     .filter((location) => location.siteId === siteId && !location.archived)
-    .sort((a, b) => inWalkingOrder(binName(a), binName(b)));
+    .sort(inShelfOrder);
 }
 
-const spelling = (name: string): string => name.trim().toLowerCase().replace(/\s+/g, "-");
-
-export function findBins(bins: StorageLocation[], query: string): StorageLocation[] {
-  const sought = spelling(query);
-  return bins.filter((bin) => spelling(binName(bin)).includes(sought));
-}
-
-export function binNamed(bins: StorageLocation[], name: string): StorageLocation | undefined {
-  const sought = spelling(name);
-  // Spares most tracking numbers a look at every bin.
-  return /-.+-/.test(sought) ? bins.find((bin) => spelling(binName(bin)) === sought) : undefined;
+/** Finds the bin whose full name is `name`, ignoring case and accepting spaces as separators. */
+export function findBinByName(bins: StorageLocation[], name: string): StorageLocation | undefined {
+  const nameParts = name.trim().split(/[\s-]+/);
+  // A full name has a zone, a shelf and a bin, so most tracking numbers skip the search.
+  if (nameParts.length < 3) return undefined;
+  // findBins matches substrings, so a match of equal length is exact.
+  const nameLength = nameParts.join("-").length;
+  return findBins(bins, name).find((bin) => binName(bin).length === nameLength);
 }
 
 /** Where a parcel most likely goes: beside its recipient's others, or else where the last one went. */

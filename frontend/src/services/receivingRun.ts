@@ -9,6 +9,7 @@ import {
   type QueueableType,
   refuse,
 } from "@handtrail/domain";
+import { SAME_LABEL_INTERVAL_MS } from "./cameraScanFilter";
 import type { Intent } from "./intents";
 import { Observable } from "./observable";
 import type { Shift } from "./shift";
@@ -37,6 +38,8 @@ export interface Snag {
   /** The number scanned before it, which helps to find the parcel in the pile. */
   after?: string;
   times: number;
+  /** Receiving a parcel before this time dismisses the entry: both barcodes were on one label. */
+  autoDismissDeadline?: number;
 }
 
 export type Label = LabelInput & { trackingNo: string; carrier: Carrier | null };
@@ -109,20 +112,28 @@ export class ReceivingRun {
     this.change({
       ...(label.carrier && { carrier }),
       arrivals: [{ id: recordId, trackingNo, isNew: !twin }, ...without(arrivals, recordId)],
-      snags: without(snags, trackingNo),
+      snags: without(snags, trackingNo).filter(
+        ({ autoDismissDeadline = 0 }) => autoDismissDeadline < shift.device.now(),
+      ),
       unnamed: addressing === "later" || recipientEmployeeId ? unnamed : [...unnamed, recordId],
     });
     return "good";
   }
 
   /** Repeats count on one line: every parcel for one address has the same routing barcode. */
-  snag(snag: Omit<Snag, "id" | "after" | "times">): void {
+  snag(
+    snag: Omit<Snag, "id" | "after" | "times" | "autoDismissDeadline">,
+    { autoDismiss = false } = {},
+  ): void {
     const { arrivals, snags } = this.state.get();
     const id = snag.trackingNo ?? snag.message;
-    const times = (snags.find((earlier) => earlier.id === id)?.times ?? 0) + 1;
-    this.change({
-      snags: [{ ...snag, id, times, after: arrivals[0]?.trackingNo }, ...without(snags, id)],
-    });
+    const existing = snags.find((other) => other.id === id);
+    const times = (existing?.times ?? 0) + 1;
+    // An entry that also counts an earlier scan may stand for a parcel that was never received.
+    const autoDismissDeadline =
+      autoDismiss && !existing ? this.shift.device.now() + SAME_LABEL_INTERVAL_MS : undefined;
+    const entry = { ...snag, id, times, after: arrivals[0]?.trackingNo, autoDismissDeadline };
+    this.change({ snags: [entry, ...without(snags, id)] });
   }
 
   dismiss({ id }: Snag): void {

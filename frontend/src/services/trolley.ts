@@ -7,12 +7,14 @@ import {
   standingName,
 } from "@handtrail/domain";
 import { z } from "zod";
-import { inWalkingOrder } from "./bins";
 import { Observable } from "./observable";
 import type { Shift } from "./shift";
 import { readStored } from "./stored";
 import { fileUnder } from "./wordIndex";
 import type { WorkView } from "./workView";
+
+// Sorts desk "10" after desk "9".
+const numericCollator = new Intl.Collator("en", { numeric: true });
 
 /** One recipient on a round, with their parcels. */
 export interface DeskCall {
@@ -39,9 +41,9 @@ export function deskCalls(parcels: Parcel[], { employees }: LedgerView): DeskCal
     })
     .sort(
       ({ employee: a }, { employee: b }) =>
-        inWalkingOrder(a.department, b.department) ||
-        inWalkingOrder(a.desk, b.desk) ||
-        inWalkingOrder(a.name, b.name),
+        numericCollator.compare(a.department, b.department) ||
+        numericCollator.compare(a.desk, b.desk) ||
+        numericCollator.compare(a.name, b.name),
     );
 }
 

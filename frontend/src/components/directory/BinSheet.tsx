@@ -1,6 +1,5 @@
-import type { StorageLocation } from "@handtrail/domain";
+import { findBins, type StorageLocation } from "@handtrail/domain";
 import type { ReactNode } from "react";
-import { findBins } from "../../services/bins";
 import { Blank } from "../Blank";
 import { Notice } from "../Notice";
 import { PickerSheet } from "../PickerSheet";

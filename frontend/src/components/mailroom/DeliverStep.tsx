@@ -1,4 +1,4 @@
-import { countOf, whereabouts } from "@handtrail/domain";
+import { countOf, type LedgerView, type Parcel, whereabouts } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,7 +14,7 @@ import { Field, FieldFault } from "../Field";
 import { Notice } from "../Notice";
 import { type ChosenProps, idsOf } from "../parcels/ChosenParcels";
 import { STATUS_LOOKS } from "../parcels/looks";
-import { ParcelRow } from "../parcels/ParcelRow";
+import { binOf, ParcelRow } from "../parcels/ParcelRow";
 import { numberEnding } from "../parcels/TrackingNumber";
 import { useTicks } from "../parcels/useTicks";
 import { Row } from "../Row";
@@ -24,6 +24,19 @@ import { SignaturePad } from "./SignaturePad";
 
 const UNSIGNED: Signature = { strokePoints: 0, imageUri: "" };
 
+/** Returns a warning if `unselected` may be elsewhere, so that nobody signs for an absent parcel. */
+function getLocationWarning(
+  unselected: Parcel[],
+  selected: Parcel[],
+  ledger: LedgerView,
+): string | undefined {
+  const binNames = new Set(unselected.flatMap((parcel) => binOf(parcel, ledger) ?? []));
+  if (binNames.size > 0) return `Fetch from ${[...binNames].join(", ")} first.`;
+  const isOnRound = selected.some(({ status }) => status === "in_transit");
+  const hasUnloadedParcel = unselected.some(({ status }) => status === "assigned");
+  return isOnRound && hasUnloadedParcel ? "Not loaded for this round." : undefined;
+}
+
 export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
   const shift = useShift();
   const { toast } = usePrompts();
@@ -32,11 +45,13 @@ export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
   const [offered] = useState(() => [...current, ...othersFor(current, view.parcels())]);
   const ticks = useTicks(current);
   const parcels = offered.filter(ticks.has);
-  const left = offered.length - parcels.length;
+  const unselected = offered.filter((parcel) => !ticks.has(parcel));
+  const locationWarning = getLocationWarning(unselected, parcels, view.ledger);
   const people = [
     ...new Set(offered.map(({ recipientEmployeeId }) => recipientEmployeeId)),
   ].flatMap((id) => view.ledger.employees.get(id ?? "") ?? []);
   const recipient = people.length === 1 ? people[0] : undefined;
+  const unselectedSummary = `${countOf(unselected.length, "more parcel")} for ${recipient?.name ?? "them"}`;
   const [drawing, setDrawing] = useState(false);
   const [padKey, setPadKey] = useState(0);
 
@@ -92,13 +107,13 @@ export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
           ]}
         />
       </Card>
-      {left > 0 && (
+      {unselected.length > 0 && (
         <Notice
           tone="info"
           icon="albums-outline"
-          message={`${countOf(left, "more parcel")} for ${recipient?.name ?? "them"}`}
+          message={locationWarning ? `${unselectedSummary}. ${locationWarning}` : unselectedSummary}
           action={{
-            label: left > 1 ? "Add all" : "Add it",
+            label: unselected.length > 1 ? "Add all" : "Add it",
             onPress: () => ticks.set(offered, true),
           }}
         />

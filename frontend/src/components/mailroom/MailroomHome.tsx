@@ -60,7 +60,7 @@ export function MailroomHome(): ReactNode {
   const troubles: Pile<Parcel>[] = [
     {
       key: "unknown",
-      label: "Unknown name",
+      label: "Unknown",
       icon: "help-outline",
       tone: "warning",
       items: unknown,

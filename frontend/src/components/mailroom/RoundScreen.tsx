@@ -17,7 +17,16 @@ import { useKeptRefusals } from "../scan/useKeptRefusals";
 import { Screen } from "../Screen";
 import { AssignSheet } from "./AssignSheet";
 
-function DeskCallRow({ call: { employee, parcels } }: { call: DeskCall }): ReactNode {
+function openDelivery({ parcels }: DeskCall): void {
+  router.navigate(`/mailroom/deliver?ids=${idsOf(parcels)}`);
+}
+
+function openSelection(pile: "toDeliver" | "trolley"): void {
+  router.navigate(`/mailroom/select?pile=${pile}`);
+}
+
+function DeskCallRow({ call }: { call: DeskCall }): ReactNode {
+  const { employee, parcels } = call;
   const missed = parcels.every(({ status }) => status === "attempted");
   return (
     <Row
@@ -27,7 +36,7 @@ function DeskCallRow({ call: { employee, parcels } }: { call: DeskCall }): React
       title={employee.name}
       facts={[missed && "Attempted", ...parcels.map(({ trackingNo }) => numberEnding(trackingNo))]}
       end={<Pill tone={missed ? "warning" : "info"} label={countOf(parcels.length, "parcel")} />}
-      onPress={() => router.navigate(`/mailroom/deliver?ids=${idsOf(parcels)}`)}
+      onPress={() => openDelivery(call)}
     />
   );
 }
@@ -39,10 +48,19 @@ export function RoundScreen(): ReactNode {
   const aboard = useTrolleyLoad();
   const calls = useMemo(() => deskCalls(aboard, ledger), [aboard, ledger]);
   const [unassigned, setUnassigned] = useState<Parcel>();
+  const [loadingRequested, setLoadingRequested] = useState(false);
+  // A round that already has parcels opens in delivery mode, with the camera off.
+  const isLoadingTrolley = loadingRequested || aboard.length === 0;
   const scanner = useRef<ScanTaker>(null);
 
-  async function load(parcel: Parcel): Promise<ScanAnswer> {
+  async function handleParcelScan(parcel: Parcel): Promise<ScanAnswer> {
     const { trackingNo, status, recipientEmployeeId } = parcel;
+    const call = calls.find(({ parcels }) => parcels.some(({ id }) => id === parcel.id));
+    if (call && !isLoadingTrolley) {
+      openDelivery(call);
+      return { signal: "good" };
+    }
+    setLoadingRequested(true);
     if (status === "received" && mayMove(parcel, "assigned", profile.user)) {
       const take = (): ScanAnswer => (setUnassigned(parcel), { signal: "good" });
       const message = `${trackingNo} has no recipient yet.`;
@@ -53,7 +71,9 @@ export function RoundScreen(): ReactNode {
       ? { signal: "good", message: `${whose} is on the trolley.` }
       : { signal: "duplicate", message: `${whose} was on the trolley already.` };
   }
-  const { onScan, refusals } = useKeptRefusals((scan) => answerParcel(scan, shift, load));
+  const { onScan, refusals } = useKeptRefusals((scan) =>
+    answerParcel(scan, shift, handleParcelScan),
+  );
 
   return (
     <>
@@ -61,25 +81,44 @@ export function RoundScreen(): ReactNode {
         title={aboard.length > 0 ? `Round · ${countOf(aboard.length, "parcel")}` : "Round"}
         body="list"
         footer={
-          <ButtonRow>
-            <Button
-              grow
-              look="outline"
-              label="Load from list"
-              onPress={() => router.navigate("/mailroom/select?pile=toDeliver")}
-            />
-            {aboard.length > 0 && (
+          isLoadingTrolley ? (
+            <ButtonRow>
               <Button
                 grow
-                label="Unload the rest"
-                onPress={() => router.navigate("/mailroom/select?pile=trolley")}
+                look="outline"
+                label="Load from list"
+                onPress={() => openSelection("toDeliver")}
               />
-            )}
-          </ButtonRow>
+              {aboard.length > 0 && (
+                <Button
+                  grow
+                  icon="cart-outline"
+                  label="Set off"
+                  onPress={() => setLoadingRequested(false)}
+                />
+              )}
+            </ButtonRow>
+          ) : (
+            <ButtonRow>
+              <Button
+                grow
+                look="outline"
+                label="Load more"
+                onPress={() => setLoadingRequested(true)}
+              />
+              <Button grow label="Unload the rest" onPress={() => openSelection("trolley")} />
+            </ButtonRow>
+          )
         }
       >
         <ListTools>
-          <Scanner ref={scanner} compact label="Tracking number" onScan={onScan} />
+          <Scanner
+            ref={scanner}
+            compact
+            wedgeOnly={!isLoadingTrolley}
+            label="Tracking number"
+            onScan={onScan}
+          />
         </ListTools>
         <CardList
           items={calls}

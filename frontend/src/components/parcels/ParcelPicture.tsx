@@ -24,16 +24,18 @@ export function ParcelPicture({
   const { backend, outbox } = useShift();
   const [enlarged, setEnlarged] = useState(false);
   const id = imageIdIn(url);
-  const waiting = useWorkView().items.some(({ action }) => action.id === id);
+  const outboxItem = useWorkView().items.find(({ action }) => action.id === id);
+  const isLocal = outboxItem !== undefined;
+  const isUploadPending = isLocal && !outboxItem.parked;
   const { data: uri } = useQuery({
     queryKey: ["kept image", id],
     queryFn: () => outbox.images.uriOf(id),
-    enabled: waiting,
+    enabled: isLocal,
     staleTime: Infinity,
   });
   const source = useMemo(
-    () => (waiting ? uri : backend.imageSource(url)),
-    [waiting, uri, backend, url],
+    () => (isLocal ? uri : backend.imageSource(url)),
+    [isLocal, uri, backend, url],
   );
 
   // Phones are shared, so nothing is cached on disk.
@@ -42,12 +44,12 @@ export function ParcelPicture({
     <>
       <Pressable
         role="button"
-        aria-label={waiting ? `${label}, waiting to upload` : label}
+        aria-label={isUploadPending ? `${label}, waiting to upload` : label}
         onPress={() => setEnlarged(true)}
         style={[styles.thumbnail, wide && styles.wide]}
       >
         <Image {...image} contentFit={wide ? "contain" : "cover"} style={StyleSheet.absoluteFill} />
-        {waiting && <IconSquare name="cloud-upload-outline" tone="neutral" size={28} />}
+        {isUploadPending && <IconSquare name="cloud-upload-outline" tone="neutral" size={28} />}
       </Pressable>
       {enlarged && (
         <Dialog

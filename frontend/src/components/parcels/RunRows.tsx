@@ -112,7 +112,7 @@ export function SnagRow({ snag, run }: { snag: Snag; run: ReceivingRun }): React
       {insist && (
         <View style={styles.offer}>
           <Button
-            look="outline"
+            look="plain"
             label={isDuplicate ? "New parcel, same number" : "Use it anyway"}
             onPress={overrule.run}
           />
@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   row: { flex: 1 },
   snag: { borderRadius: corner.lg },
-  offer: { paddingHorizontal: space.md, paddingBottom: space.md },
+  offer: { alignItems: "flex-end", marginTop: -space.md },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../../constants/tokens";
 import { explain } from "../../hooks/useTask";
 import { goBack } from "../../lib/navigation";
+import { isAuxiliaryBarcode } from "../../services/cameraScanFilter";
 import { type Addressing, ReceivingRun } from "../../services/receivingRun";
 import { useWarmDirectory } from "../../store/piles";
 import { usePrompts } from "../../store/prompts";
@@ -35,7 +36,11 @@ async function takeScan(run: ReceivingRun, { raw, symbology }: Scan): Promise<Sc
   try {
     if (!("reject" in reading)) return { signal: await run.receive(reading) };
     const insist = trackingNo ? { trackingNo, carrier: null, verbatim: true } : undefined;
-    run.snag({ signal, trackingNo, insist, message: SCAN_HINTS[reading.reject] });
+    const isCameraScan = symbology !== undefined;
+    run.snag(
+      { signal, trackingNo, insist, message: SCAN_HINTS[reading.reject] },
+      { autoDismiss: isCameraScan && isAuxiliaryBarcode(reading) },
+    );
   } catch (error) {
     run.snag({ signal, trackingNo, message: explain(error) });
   }

@@ -49,11 +49,9 @@ export function Timeline({
               {!!particulars && <Text style={styles.particulars}>{particulars}</Text>}
               {!!event.note && <Text style={styles.note}>{event.note}</Text>}
               <Text style={font.fact}>
-                {[
-                  clockTime(believedTime(event), profile.company.timezone),
-                  who,
-                  event.siteName,
-                ].join(" · ")}
+                {[clockTime(believedTime(event), profile.company.timezone), who, event.siteName]
+                  .filter(Boolean)
+                  .join(" · ")}
               </Text>
               {event.clockSuspect && (
                 <Text style={font.fact}>

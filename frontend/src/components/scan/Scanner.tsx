@@ -1,9 +1,9 @@
-import { readScan, SECOND } from "@handtrail/domain";
 import type { BarcodeScanningResult, BarcodeSettings } from "expo-camera";
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { palette, space } from "../../../constants/tokens";
 import type { ScanSignal } from "../../lib/feedback";
+import { CameraScanFilter } from "../../services/cameraScanFilter";
 import { IconButton } from "../Button";
 import { TextBox } from "../Field";
 import { Notice } from "../Notice";
@@ -38,6 +38,8 @@ interface ScannerProps {
   compact?: boolean;
   /** For a screen with a field of its own. */
   noTyping?: boolean;
+  /** Renders no camera, field or notice. Only a hardware scanner is read. */
+  wedgeOnly?: boolean;
 }
 
 // Product codes are read too, so that the clerk can be told to aim elsewhere.
@@ -57,30 +59,26 @@ const BARCODES: BarcodeSettings = {
     "upc_e",
   ],
 };
-/** A code counts again only after this long out of the camera's sight. */
-const OUT_OF_SIGHT = 2.5 * SECOND;
-
-/** A label may carry its number in several barcodes, which count as one. */
-function sightingOf(raw: string, symbology: string): string {
-  const reading = readScan(raw, symbology);
-  return "reject" in reading ? raw : reading.trackingNo;
-}
 
 /** Every flow's reader: the camera, a hand scanner, or typing. */
-export function Scanner({ ref, label, onScan, compact, noTyping }: ScannerProps): ReactNode {
+export function Scanner({
+  ref,
+  label,
+  onScan,
+  compact,
+  noTyping,
+  wedgeOnly,
+}: ScannerProps): ReactNode {
   const { take, notice } = useScanQueue(onScan);
   const [typed, setTyped] = useState("");
-  const lastSeen = useRef(new Map<string, number>());
+  const [cameraFilter] = useState(() => new CameraScanFilter());
   useImperativeHandle(ref, () => ({ take }));
 
   function onBarcode({ raw: bytes, data, type }: BarcodeScanningResult): void {
     // Android turns a missing value into the text "null".
     const raw = [bytes, data].find((value) => value && value !== "null");
-    if (!raw) return;
-    const sighting = sightingOf(raw, type);
-    const isNew = Date.now() - (lastSeen.current.get(sighting) ?? 0) > OUT_OF_SIGHT;
-    lastSeen.current.set(sighting, Date.now());
-    if (isNew) void take({ raw, symbology: type });
+    if (raw && cameraFilter.acceptResult(raw, type, Date.now()))
+      void take({ raw, symbology: type });
   }
 
   async function onTyped(raw: string): Promise<void> {
@@ -100,14 +98,18 @@ export function Scanner({ ref, label, onScan, compact, noTyping }: ScannerProps)
 
   return (
     <View style={styles.scanner}>
-      <Viewfinder
-        height={compact ? 120 : 220}
-        instead={noTyping ? "A hand scanner still works." : "Type instead, or use a hand scanner."}
-        barcodeScannerSettings={BARCODES}
-        onBarcodeScanned={onBarcode}
-      />
+      {!wedgeOnly && (
+        <Viewfinder
+          height={compact ? 120 : 220}
+          instead={
+            noTyping ? "A hand scanner still works." : "Type instead, or use a hand scanner."
+          }
+          barcodeScannerSettings={BARCODES}
+          onBarcodeScanned={onBarcode}
+        />
+      )}
       <WedgeInput onScan={(raw) => take({ raw })} />
-      {!noTyping && (
+      {!noTyping && !wedgeOnly && (
         <TextBox
           {...typing}
           label={label}
@@ -125,7 +127,7 @@ export function Scanner({ ref, label, onScan, compact, noTyping }: ScannerProps)
           }
         />
       )}
-      {notice && <Notice {...notice} />}
+      {notice && !wedgeOnly && <Notice {...notice} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { isBinCode, readBinCode, type StorageLocation } from "@handtrail/domain";
-import { binNamed } from "../../services/bins";
+import { findBinByName } from "../../services/bins";
 import type { Scan, ScanAnswer } from "./Scanner";
 import type { Answering } from "./useScanQueue";
 
@@ -11,7 +11,7 @@ export function answerBin(
   bins: StorageLocation[],
   accept: (bin: StorageLocation) => Answering,
 ): Answering | undefined {
-  const bin = readBinCode(raw, bins) ?? binNamed(bins, raw);
+  const bin = readBinCode(raw, bins) ?? findBinByName(bins, raw);
   if (bin) return accept(bin);
   return isBinCode(raw)
     ? { signal: "refused", message: "That bin was deleted, or is at another site." }
