@@ -185,3 +185,33 @@ test("offline, consolidating and labels are blocked with a message, and what was
   await expect(field(page, "Destination")).toHaveValue(ADDRESS);
   expect(await dan.read(master)).toMatchObject({ status: "closed", childCount: 1 });
 });
+
+test("choosing a recent address fills in the destination and the carrier", async ({
+  acme,
+  phone,
+}) => {
+  const dockWorker = dockHand(acme.dock);
+  await dockWorker.ship(["CTN-0001"], { nextCarrier: "Humber Haulage" });
+  const master = await dockWorker.loadAndClose(["CTN-0002"]);
+  const page = await phone(dockWorker, at(master));
+  await tap(page, "Ship next");
+  await tap(page, /^Northgate Depot/);
+  await expect(field(page, "Destination")).toHaveValue(ADDRESS);
+  await expect(field(page, "Carrier's name")).toHaveValue("Humber Haulage");
+});
+
+test("shipping is refused when a colleague has already shipped the master elsewhere", async ({
+  acme,
+  phone,
+}) => {
+  const dockWorker = dockHand(acme.dock);
+  const master = await dockWorker.loadAndClose(["CTN-0001"]);
+  const page = await phone(dockWorker, at(master));
+  await tap(page, "Ship next");
+  await page.getByLabel("Carrier").selectOption("dhl");
+  await field(page, "Destination").fill(ADDRESS);
+
+  await ok(dockWorker.label(master, { destination: "York" }));
+  await tap(page, "Ship and print label");
+  await expect(alert(page, "has already shipped")).toBeVisible();
+});
