@@ -247,3 +247,19 @@ test("sign-in says when the server cannot be reached, and can be tried again", a
   await page.unrouteAll();
   await signIn(page, server, acme.clerk.email);
 });
+
+test("an event stays in the timeline between its sync and the history refetch", async ({
+  acme,
+  phone,
+}) => {
+  const parcel = await acme.clerk.receive();
+  await acme.addEmployee("Ann Reed");
+  const page = await phone(acme.clerk, { path: `/packages/${parcel.id}` });
+  await expect(timeline(page)).toHaveText([/Received/]);
+  const historyUrl = `**/api/packages/${parcel.id}`;
+  await page.route(historyUrl, () => undefined);
+
+  await Promise.all([page.waitForRequest(historyUrl), assign(page, "Ann Reed")]);
+  await expect(page.getByText("Pending", { exact: true })).toHaveCount(0);
+  await expect(timeline(page)).toHaveText([/Received/, /Assigned/]);
+});

@@ -10,6 +10,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { orderCalls } from "../api/orders";
 import { keepOrder, orderTimeline } from "../services/orderBook";
+import { useLocalEvents } from "./localEvents";
 import { useShift, useWorkView } from "./shift";
 
 const RETRY_WATCH = 10 * SECOND;
@@ -55,10 +56,12 @@ export function useOrderFile(id: string): OrderFile {
 
   const parcels = order ? parcelsOfOrder(view.ledger, order.id) : (data?.packages ?? []);
   const pending = parcels.flatMap((parcel) => view.pendingEvents(parcel.id));
+  const isAwaitingHistory = !error && (!data || missing > 0);
+  const localEvents = useLocalEvents(pending, isAwaitingHistory);
   return {
     order: order ?? data,
     parcels,
-    events: orderTimeline([...(data?.events ?? []), ...pending]),
+    events: orderTimeline([...(data?.events ?? []), ...localEvents]),
     notifications: data?.notifications ?? [],
     loading: isLoading,
     error: !data || missing > 0 ? error : null,

@@ -1,6 +1,7 @@
 import { type Parcel, type ParcelDetail, type ParcelEvent } from "@handtrail/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
+import { useLocalEvents } from "./localEvents";
 import { useShift, useWorkView } from "./shift";
 
 export interface ParcelStory {
@@ -42,14 +43,14 @@ export function useParcelStory(id: string): ParcelStory {
     if (behindBy > 0 || dropped) void refetch();
   }, [behindBy, dropped, held?.eventCount, refetch]);
 
-  const events = useMemo(() => {
-    const recorded = data?.events ?? [];
-    const known = new Set(recorded.map(({ actionId }) => actionId));
-    return [
-      ...recorded,
-      ...view.pendingEvents(parcel?.id ?? id).filter(({ actionId }) => !known.has(actionId)),
-    ];
-  }, [data, view, parcel?.id, id]);
+  const isAwaitingHistory = !error && (!data || behindBy > 0);
+  const localEvents = useLocalEvents(view.pendingEvents(parcel?.id ?? id), isAwaitingHistory);
+  const serverEvents = data?.events ?? [];
+  const serverActionIds = new Set(serverEvents.map(({ actionId }) => actionId));
+  const events = [
+    ...serverEvents,
+    ...localEvents.filter(({ actionId }) => !serverActionIds.has(actionId)),
+  ];
 
   return {
     parcel: parcel ?? data,
