@@ -24,7 +24,7 @@ export function dockPiles(view: WorkView): DockPiles {
     inbound: [],
     arrived: [],
   };
-  for (const master of view.masters().sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))) {
+  for (const master of view.masters().sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))) {
     const pile = pileOf(master, view.profile.user.siteId);
     if (pile) piles[pile].push(master);
   }

@@ -6,6 +6,7 @@ import {
   sizeSchema,
   type StorageLocation,
 } from "@handtrail/domain";
+import { compareNaturalOrder } from "./naturalOrder";
 
 const SUGGESTIONS = 3;
 
@@ -22,7 +23,7 @@ export function fetchingOrder(parcels: Parcel[], ledger: LedgerView): Parcel[] {
     const bin = placeOf(parcel, ledger);
     return `${Number(!keptCold(parcel, ledger))} ${bin ? binName(bin) : ""}`;
   };
-  return [...parcels].sort((a, b) => rank(a).localeCompare(rank(b), "en", { numeric: true }));
+  return [...parcels].sort((a, b) => compareNaturalOrder(rank(a), rank(b)));
 }
 
 /** How many parcels each bin holds. */

@@ -7,14 +7,12 @@ import {
   standingName,
 } from "@handtrail/domain";
 import { z } from "zod";
+import { compareNaturalOrder } from "./naturalOrder";
 import { Observable } from "./observable";
 import type { Shift } from "./shift";
 import { readStored } from "./stored";
 import { fileUnder } from "./wordIndex";
 import type { WorkView } from "./workView";
-
-// Sorts desk "10" after desk "9".
-const numericCollator = new Intl.Collator("en", { numeric: true });
 
 /** One recipient on a round, with their parcels. */
 export interface DeskCall {
@@ -41,9 +39,9 @@ export function deskCalls(parcels: Parcel[], { employees }: LedgerView): DeskCal
     })
     .sort(
       ({ employee: a }, { employee: b }) =>
-        numericCollator.compare(a.department, b.department) ||
-        numericCollator.compare(a.desk, b.desk) ||
-        numericCollator.compare(a.name, b.name),
+        compareNaturalOrder(a.department, b.department) ||
+        compareNaturalOrder(a.desk, b.desk) ||
+        compareNaturalOrder(a.name, b.name),
     );
 }
 
