@@ -1,24 +1,10 @@
 import { binCode, DAY, pickupCode } from "@handtrail/domain";
-import { randomSixDigits } from "../../backend/src/secrets";
-import { connectGateway, openCounter, otherPin } from "../support/counter";
-import { startGateway } from "../support/gateway";
+import { otherPin } from "../support/counter";
 import { ok } from "../support/staff";
 import { holdUp, showBarcode } from "./camera";
-import { test as base, expect } from "./fixtures";
+import { test } from "./counterFixtures";
+import { expect } from "./fixtures";
 import { button, field, tap, text, typeNumber } from "./steps";
-
-const test = base.extend({
-  gateway: async ({ server }, use) => {
-    const gateway = await startGateway();
-    connectGateway(server, gateway);
-    await use(gateway);
-    server.context.sixDigits = randomSixDigits;
-    await gateway.stop();
-  },
-  counter: async ({ acme, gateway }, use) => use(await openCounter(acme, gateway)),
-  openOrder: ({ acme, phone }, use) =>
-    use((order) => phone(acme.associate, { path: `/counter/orders/${order.id}` })),
-});
 
 const sees = (page, words) => expect(text(page, words, { exact: true })).toBeVisible();
 const tile = (page, name) => page.getByRole("radio", { name });
@@ -307,4 +293,16 @@ test("offline, receiving and shelving queue, while notifying and releasing are b
   await tap(page, "Send");
   await sees(page, "Notified");
   await sees(page, /Into bin A-1-1/);
+});
+
+test("a parcel label scanned into the customer's name becomes the order's label", async ({
+  acme,
+  phone,
+}) => {
+  const page = await phone(acme.associate, { path: "/counter/receive" });
+  await typeNumber(page, "WEB-4471", "Order number");
+  await expect(field(page, "Customer name")).toBeFocused();
+  await wedge(page, "1Z7Q4W2X0358204171");
+  await expect(button(page, /^Parcel label.*1Z7Q4W2X0358204171/)).toBeVisible();
+  await expect(field(page, "Customer name")).toHaveValue("");
 });

@@ -1,23 +1,27 @@
 import type { ReactNode } from "react";
-import type { TextInputProps } from "react-native";
+import { useController } from "react-hook-form";
 import type { Entry } from "../../hooks/useEntry";
 import { Field } from "../Field";
+import { useScannableField } from "../scan/useScannableField";
 
 export type CustomerValues = Record<"customerName" | "customerEmail" | "customerPhone", string>;
 
 export function CustomerFields({
   entry: { form, submit },
   autoFocus,
+  onScan,
 }: {
   entry: Entry<CustomerValues>;
   autoFocus?: boolean;
+  /** Receives a barcode that a hardware scanner typed into the name field. */
+  onScan?(raw: string): unknown;
 }): ReactNode {
-  const onTo = (
-    next: keyof CustomerValues,
-  ): Pick<TextInputProps, "enterKeyHint" | "submitBehavior" | "onSubmitEditing"> => ({
-    enterKeyHint: "next",
-    submitBehavior: "submit",
-    onSubmitEditing: () => form.setFocus(next),
+  const { value, onChange } = useController({ control: form.control, name: "customerName" }).field;
+  const nameInputProps = useScannableField({
+    value,
+    onChangeText: onChange,
+    onScan,
+    onEnter: () => form.setFocus("customerEmail"),
   });
   return (
     <>
@@ -27,7 +31,8 @@ export function CustomerFields({
         label="Customer name"
         autoCapitalize="words"
         autoFocus={autoFocus}
-        {...onTo("customerEmail")}
+        enterKeyHint="next"
+        {...nameInputProps}
       />
       <Field
         form={form}
@@ -35,7 +40,9 @@ export function CustomerFields({
         label="Email"
         inputMode="email"
         autoCapitalize="none"
-        {...onTo("customerPhone")}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("customerPhone")}
       />
       <Field
         form={form}

@@ -1,3 +1,4 @@
+import { orderNoField } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useEntry } from "../../hooks/useEntry";
@@ -5,9 +6,13 @@ import { usePrompts } from "../../store/prompts";
 import { useShift } from "../../store/shift";
 import { Button, IconButton } from "../Button";
 import { Card } from "../Card";
+import { Notice } from "../Notice";
 import { Row } from "../Row";
 import type { ScannedLabel } from "../scan/answerLabel";
+import type { ScanAnswer } from "../scan/Scanner";
+import { useScanQueue } from "../scan/useScanQueue";
 import { Screen } from "../Screen";
+import { answerOrderParcelScan } from "./answerOrderParcelScan";
 import { CustomerFields, type CustomerValues } from "./CustomerFields";
 import { ParcelLabelScan } from "./ParcelLabelScan";
 
@@ -44,6 +49,16 @@ export function NewOrderForm({ number, parcel, onRescan }: NewOrderFormProps): R
     },
   );
 
+  function acceptLabel(scannedLabel: ScannedLabel): ScanAnswer {
+    setLabel(scannedLabel);
+    return { signal: "good" };
+  }
+  const labelScans = useScanQueue((scan) => {
+    const isOrderNumber = orderNoField.safeParse(scan.raw).data === number.orderNo;
+    if (parcel || isOrderNumber) return { signal: "duplicate" };
+    return answerOrderParcelScan(scan, shift, acceptLabel);
+  });
+
   if (scanning)
     return (
       <ParcelLabelScan
@@ -72,7 +87,12 @@ export function NewOrderForm({ number, parcel, onRescan }: NewOrderFormProps): R
           }
         />
       </Card>
-      <CustomerFields entry={entry} autoFocus={!entry.form.formState.isDirty} />
+      <CustomerFields
+        entry={entry}
+        autoFocus={!entry.form.formState.isDirty}
+        onScan={(raw) => labelScans.take({ raw })}
+      />
+      {labelScans.notice && <Notice {...labelScans.notice} />}
       <Card flush>
         <Row
           icon="barcode-outline"
