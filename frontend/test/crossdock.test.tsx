@@ -28,7 +28,8 @@ async function readyToShip() {
   await tap("Create");
   for (const number of ["CTN-0001", "CTN-0002"]) await showBarcode(number);
   expect(screen.getByLabelText("2 cartons, Not weighed")).toBeOnTheScreen();
-  for (const step of ["Close master", "Close", "Ship next"]) await tap(step);
+  for (const step of ["Close master", "Confirm close", "Ship next"]) await tap(step);
+  if (process.env.EXPO_OS === "ios") await tap("Carrier: Choose a carrier");
   await fire(screen.getByLabelText("Carrier"), "valueChange", "dpd");
   await type("Destination", "Hull");
   answerLabelCall(backend, backend.ledger.masters.own()[0]);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { notificationAsync } from "expo-haptics";
-import { screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
 import { memoryBackend } from "../../test/support/memoryBackend";
 import { fire, launch, settle, showBarcode, tap, type } from "./support/app";
 
@@ -77,6 +78,21 @@ test("an undone scan can be scanned again", async () => {
   await tap("Undo VOL-1");
   await type(WEDGE, "VOL-1\nVOL-1\n");
   expect(parcels(backend)).toMatchObject([{ closedReason: "mis_scan" }, { closedReason: null }]);
+});
+
+test("an undone scan keeps its row and leaves the count", async () => {
+  await startRun(memoryBackend());
+  await type(WEDGE, "VOL-1\nVOL-2\n");
+  await tap("Undo VOL-2");
+  expect(screen.getByText("Undone. Scan it again to receive it.")).toBeOnTheScreen();
+  expect(screen.getByText("1 received")).toBeOnTheScreen();
+});
+
+test("the system back action asks before it leaves unresolved scans", async () => {
+  await startRun(memoryBackend());
+  await type(WEDGE, "VOL-1\nVOL-1\n");
+  await act(async () => router.back());
+  expect(screen.getByText("1 scan to check")).toBeOnTheScreen();
 });
 
 test("a duplicate that only the server can see is marked, and undoing one spares the first parcel", async () => {

@@ -30,7 +30,7 @@ test("Acceptance 10: a closed master ships with its children, and its label goes
   await holdUp(page);
   await tap(page, "Close master");
   await expect(page.getByRole("dialog")).toContainText("2 cartonsOver 12.5 kg");
-  await tap(page, "Close");
+  await tap(page, "Confirm close");
 
   await tap(page, "Ship next");
   await tap(page, "Ship and print label");
@@ -176,7 +176,7 @@ test("offline, consolidating and labels are blocked with a message, and what was
   await expect(alert(page, "Consolidating needs a connection")).toBeVisible();
 
   await page.context().setOffline(false);
-  for (const step of ["Close master", "Close", "Ship next"]) await tap(page, step);
+  for (const step of ["Close master", "Confirm close", "Ship next"]) await tap(page, step);
   await page.context().setOffline(true);
   await choose(page, "Carrier", "DPD");
   await field(page, "Destination").fill(ADDRESS);

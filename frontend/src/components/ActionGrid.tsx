@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, Text, useWindowDimensions } from "react-native";
-import { corner, font, palette, space } from "../../constants/tokens";
+import { Pressable, ScrollView, StyleSheet, Text, type ViewStyle } from "react-native";
+import { corner, font, palette, space, target } from "../../constants/tokens";
+import { useLargeText } from "../hooks/useLargeText";
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
 
@@ -10,33 +11,55 @@ export interface Offer {
   onPress(): unknown;
 }
 
+function OfferButton({ offer, style }: { offer: Offer; style: ViewStyle }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => offer.onPress()}
+      style={({ pressed }) => [styles.offer, style, pressed && styles.pressed]}
+    >
+      <Icon name={offer.icon} size={24} color={palette.teal} />
+      <Text style={styles.label}>{offer.label}</Text>
+    </Pressable>
+  );
+}
+
 /** The lesser actions on a record, each one tap away. */
 export function ActionGrid({ offers }: { offers: Offer[] }): ReactNode {
-  const columns = Math.min(offers.length, useWindowDimensions().fontScale > 1.3 ? 2 : 4);
-  if (columns === 0) return null;
+  const maxColumnCount = useLargeText() ? 2 : 4;
+  if (offers.length === 0) return null;
+  // Balances the rows: five offers are laid out as 3 + 2, not 4 + 1.
+  const rowCount = Math.ceil(offers.length / maxColumnCount);
+  const columnCount = Math.ceil(offers.length / rowCount);
   return (
     <Card flush style={styles.grid}>
-      {offers.map(({ label, icon, onPress }) => (
-        <Pressable
-          key={label}
-          role="button"
-          onPress={() => onPress()}
-          style={({ pressed }) => [
-            styles.offer,
-            { width: `${100 / columns}%` },
-            pressed && styles.pressed,
-          ]}
-        >
-          <Icon name={icon} size={24} color={palette.teal} />
-          <Text style={styles.label}>{label}</Text>
-        </Pressable>
+      {offers.map((offer) => (
+        <OfferButton
+          key={offer.label}
+          offer={offer}
+          style={{ width: `${Math.floor(100 / columnCount)}%` }}
+        />
       ))}
     </Card>
   );
 }
 
+/** `offers` in a single row, for a screen's footer. It scrolls horizontally when they do not fit. */
+export function ActionToolbar({ offers }: { offers: Offer[] }): ReactNode {
+  return (
+    <ScrollView horizontal style={styles.toolbar} contentContainerStyle={styles.toolbarContent}>
+      {offers.map((offer) => (
+        <OfferButton key={offer.label} offer={offer} style={styles.toolbarButton} />
+      ))}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", padding: space.xs },
+  toolbar: { flexGrow: 0, marginHorizontal: -space.lg, marginVertical: -space.md },
+  toolbarContent: { flexGrow: 1, paddingHorizontal: space.xs },
+  toolbarButton: { flexGrow: 1, minWidth: target.thumb, paddingHorizontal: 6 },
   offer: {
     alignItems: "center",
     gap: space.xs,
@@ -45,5 +68,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.md,
   },
   pressed: { backgroundColor: palette.tealWash },
-  label: { ...font.tag, color: palette.text, textAlign: "center", maxWidth: "100%" },
+  label: { ...font.tag, color: palette.text, textAlign: "center", alignSelf: "stretch" },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, StyleSheet, Text, View } from "react-native";
-import { corner, font, palette, space, target, tones } from "../../constants/tokens";
+import { corner, font, palette, space, tones } from "../../constants/tokens";
+import { useLargeText } from "../hooks/useLargeText";
 import { useTarget } from "../store/target";
 import { Icon, type IconName } from "./Icon";
 
@@ -8,7 +9,7 @@ const LOOKS = {
   filled: { ink: palette.card, backgroundColor: palette.teal, borderColor: palette.teal },
   outline: { ink: palette.teal, backgroundColor: palette.card, borderColor: palette.teal },
   danger: { ink: palette.card, backgroundColor: tones.bad.text, borderColor: tones.bad.text },
-  plain: { ink: palette.teal, backgroundColor: "transparent", borderColor: "transparent" },
+  plain: { ink: palette.tealDark, backgroundColor: "transparent", borderColor: "transparent" },
 };
 
 interface ButtonProps {
@@ -18,8 +19,6 @@ interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
-  /** For the dock. */
-  gloved?: boolean;
   /** Shares the width of a `ButtonRow`. */
   grow?: boolean;
 }
@@ -31,11 +30,11 @@ export function Button({
   icon,
   busy,
   disabled,
-  gloved,
   grow,
 }: ButtonProps): ReactNode {
   const { ink, ...surface } = LOOKS[look];
   const minHeight = useTarget();
+  const isLargeText = useLargeText();
   return (
     <Pressable
       role="button"
@@ -47,7 +46,6 @@ export function Button({
         styles.button,
         surface,
         { minHeight },
-        gloved && styles.gloved,
         grow && styles.grow,
         disabled && styles.disabled,
         pressed && styles.pressed,
@@ -56,14 +54,14 @@ export function Button({
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={ink} />
+        icon && !isLargeText && <Icon name={icon} color={ink} />
       )}
       <Text style={[font.strong, styles.label, { color: ink }]}>{label}</Text>
     </Pressable>
   );
 }
 
-interface IconButtonProps extends Pick<ButtonProps, "label" | "onPress" | "gloved"> {
+interface IconButtonProps extends Pick<ButtonProps, "label" | "onPress"> {
   icon: IconName;
   color?: string;
 }
@@ -72,11 +70,9 @@ export function IconButton({
   icon,
   label,
   onPress,
-  gloved,
   color = palette.text,
 }: IconButtonProps): ReactNode {
-  const least = useTarget();
-  const size = gloved ? target.glove : least;
+  const size = useTarget();
   return (
     <Pressable
       role="button"
@@ -90,6 +86,19 @@ export function IconButton({
     >
       <Icon name={icon} size={24} color={color} />
     </Pressable>
+  );
+}
+
+/** A title bar's action: its `label`, or its `icon` when large text would crowd out the title. */
+export function TitleBarButton({
+  icon,
+  label,
+  onPress,
+}: Omit<IconButtonProps, "color">): ReactNode {
+  return useLargeText() ? (
+    <IconButton icon={icon} label={label} color={palette.teal} onPress={onPress} />
+  ) : (
+    <Button look="plain" label={label} onPress={onPress} />
   );
 }
 
@@ -110,7 +119,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     maxWidth: "100%",
   },
-  gloved: { minHeight: target.glove },
   grow: { flexGrow: 1 },
   label: { flexShrink: 1, textAlign: "center" },
   disabled: { opacity: 0.5 },

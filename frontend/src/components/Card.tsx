@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { Pressable, type StyleProp, StyleSheet, Text, View, type ViewStyle } from "react-native";
-import { corner, font, lift, palette, space, target } from "../../constants/tokens";
+import { corner, font, lift, palette, space } from "../../constants/tokens";
+import { useTarget } from "../store/target";
+import { TextWithAccessory } from "./TextWithAccessory";
 
 interface CardProps {
   children: ReactNode;
@@ -20,21 +22,28 @@ interface SectionProps {
 }
 
 export function Section({ title, link, children }: SectionProps): ReactNode {
+  const targetSize = useTarget();
+  const linkButton = link && (
+    <Pressable
+      role="button"
+      onPress={() => link.onPress()}
+      style={({ pressed }) => [
+        styles.link,
+        { minHeight: targetSize, minWidth: targetSize },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Text style={font.link}>{link.label}</Text>
+    </Pressable>
+  );
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
-        <Text role="heading" aria-level={2} style={[font.heading, styles.title]}>
-          {title}
-        </Text>
-        {link && (
-          <Pressable
-            role="button"
-            onPress={() => link.onPress()}
-            style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-          >
-            <Text style={font.link}>{link.label}</Text>
-          </Pressable>
-        )}
+        <TextWithAccessory accessory={linkButton}>
+          <Text role="heading" aria-level={2} style={font.heading}>
+            {title}
+          </Text>
+        </TextWithAccessory>
       </View>
       {children}
     </View>
@@ -45,14 +54,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: corner.lg, backgroundColor: palette.card, boxShadow: lift.card },
   padded: { padding: space.lg, gap: space.md },
   section: { gap: space.sm },
-  heading: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  title: { flex: 1 },
-  link: {
-    minHeight: target.thumb,
-    minWidth: target.thumb,
-    marginVertical: -space.md,
-    alignItems: "flex-end",
-    justifyContent: "center",
-  },
+  heading: { flexDirection: "row" },
+  link: { marginVertical: -space.md, alignItems: "flex-end", justifyContent: "center" },
   pressed: { opacity: 0.6 },
 });

@@ -19,17 +19,25 @@ interface ChipsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
+  /** Scrolls through the page padding to the screen's edges. */
+  fullBleed?: boolean;
 }
 
 /** One choice among a few, in a row that scrolls sideways. */
-export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Value>): ReactNode {
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  fullBleed,
+}: ChipsProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} style={fullBleed && styles.fullBleed}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.row}
+        contentContainerStyle={[styles.row, fullBleed && styles.pagePadding]}
       >
         {options.map((option) => {
           const chosen = option.value === value;
@@ -59,6 +67,8 @@ export function Chips<Value>({ label, options, value, onChange }: ChipsProps<Val
 
 const styles = StyleSheet.create({
   row: { gap: space.sm },
+  fullBleed: { marginHorizontal: -space.lg },
+  pagePadding: { paddingHorizontal: space.lg },
   target: { minHeight: target.thumb, minWidth: target.thumb, justifyContent: "center" },
   pressed: { opacity: 0.7 },
   chip: {

@@ -2,6 +2,7 @@ import type { Tone } from "@handtrail/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { corner, font, lift, palette, space } from "../../constants/tokens";
+import { useLargeText } from "../hooks/useLargeText";
 import { Checkable } from "./Checkable";
 import { type IconName, IconSquare } from "./Icon";
 
@@ -23,6 +24,7 @@ export function CountTiles<Key extends string>({
   chosen: Key;
   onChoose(key: Key): void;
 }): ReactNode {
+  const isLargeText = useLargeText();
   return (
     <View role="radiogroup" aria-label="Lists" style={styles.grid}>
       {tiles.map(({ key, label, count, icon, tone }) => (
@@ -38,7 +40,7 @@ export function CountTiles<Key extends string>({
             pressed && styles.pressed,
           ]}
         >
-          <IconSquare name={icon} tone={tone} />
+          {!isLargeText && <IconSquare name={icon} tone={tone} />}
           <View style={styles.words}>
             <Text style={font.figure}>{count.toLocaleString("en")}</Text>
             <Text style={styles.label}>{label}</Text>
@@ -55,10 +57,8 @@ const styles = StyleSheet.create({
     flexBasis: "40%",
     flexGrow: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    columnGap: space.md,
-    rowGap: space.xs,
+    gap: space.sm,
     padding: 10,
     borderRadius: corner.lg,
     borderWidth: 2,
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: palette.teal },
   pressed: { transform: [{ scale: 0.96 }] },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
   label: { ...font.fact, fontWeight: "600" },
 });

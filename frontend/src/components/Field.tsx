@@ -3,8 +3,10 @@ import { createContext, type ReactNode, type Ref, useContext, useState } from "r
 import { type FieldValues, type Path, useController, type UseFormReturn } from "react-hook-form";
 import { StyleSheet, Text, TextInput, type TextInputProps, View } from "react-native";
 import { corner, font, palette, space, tones } from "../../constants/tokens";
+import { useLargeText } from "../hooks/useLargeText";
 import { useTarget } from "../store/target";
 import type { Option } from "./Chips";
+import { CollapsiblePicker } from "./CollapsiblePicker";
 
 interface FrameProps {
   label: string;
@@ -84,21 +86,31 @@ export function ChoiceBox<Value extends string>({
 }: ChoiceBoxProps<Value>): ReactNode {
   const [focused, setFocused] = useState(false);
   const minHeight = useTarget();
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? "";
+  const picker = (
+    <Picker
+      accessibilityLabel={frame.label}
+      selectedValue={value}
+      onValueChange={(chosen) => onChange(chosen)}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[styles.input, { minHeight }, styles.picker]}
+      itemStyle={styles.wheel}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} value={option.value} label={option.label} />
+      ))}
+    </Picker>
+  );
   return (
     <Frame {...frame} focused={focused}>
-      <Picker
-        accessibilityLabel={frame.label}
-        selectedValue={value}
-        onValueChange={(chosen) => onChange(chosen)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={[styles.input, { minHeight }, styles.picker]}
-        itemStyle={styles.wheel}
-      >
-        {options.map((option) => (
-          <Picker.Item key={option.value} value={option.value} label={option.label} />
-        ))}
-      </Picker>
+      {process.env.EXPO_OS === "ios" ? (
+        <CollapsiblePicker label={frame.label} selectedLabel={selectedLabel}>
+          {picker}
+        </CollapsiblePicker>
+      ) : (
+        picker
+      )}
     </Frame>
   );
 }
@@ -145,12 +157,13 @@ export function ChoiceField<Values extends FieldValues>({
   return <ChoiceBox value={value} onChange={onChange} error={fieldState.error?.message} {...box} />;
 }
 
-/** Short fields side by side. */
+/** Short fields side by side, or stacked when the text is large. */
 export function FieldRow({ children }: { children: ReactNode[] }): ReactNode {
+  const isStacked = useLargeText();
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {children.map((child, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={!isStacked && styles.cell}>
           {child}
         </View>
       ))}
@@ -188,5 +201,6 @@ const styles = StyleSheet.create({
   wheel: { ...font.body, height: 120 },
   fault: { ...font.fact, fontWeight: "600", color: tones.bad.text },
   row: { flexDirection: "row", gap: space.md },
+  stack: { gap: space.md },
   cell: { flex: 1 },
 });

@@ -1,9 +1,10 @@
 import type { Tone } from "@handtrail/domain";
 import type { ReactNode } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
-import { corner, font, space, target, tones } from "../../constants/tokens";
+import { corner, font, space, tones } from "../../constants/tokens";
 import { useTarget } from "../store/target";
 import { Icon, type IconName } from "./Icon";
+import { TextWithAccessory } from "./TextWithAccessory";
 
 const ICONS: Partial<Record<Tone, IconName>> = {
   good: "checkmark-circle-outline",
@@ -21,7 +22,20 @@ export interface NoticeProps {
 /** A message in a tone, with its action at the right. */
 export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode {
   const { text: color, wash } = tones[tone];
-  const minHeight = useTarget();
+  const targetSize = useTarget();
+  const actionButton = action && (
+    <Pressable
+      role="button"
+      onPress={() => action.onPress()}
+      style={({ pressed }) => [
+        styles.action,
+        { minHeight: targetSize, minWidth: targetSize },
+        pressed && styles.pressed,
+      ]}
+    >
+      <Text style={[font.link, styles.actionLabel, { color }]}>{action.label}</Text>
+    </Pressable>
+  );
   return (
     <View
       role={tone === "bad" ? "alert" : "status"}
@@ -29,16 +43,9 @@ export function Notice({ tone, message, icon, action }: NoticeProps): ReactNode 
       style={[styles.notice, { backgroundColor: wash }]}
     >
       <Icon name={icon ?? ICONS[tone] ?? "information-circle-outline"} color={color} />
-      <Text style={[font.link, styles.message, { color }]}>{message}</Text>
-      {action && (
-        <Pressable
-          role="button"
-          onPress={() => action.onPress()}
-          style={({ pressed }) => [styles.action, { minHeight }, pressed && styles.pressed]}
-        >
-          <Text style={[font.link, styles.actionLabel, { color }]}>{action.label}</Text>
-        </Pressable>
-      )}
+      <TextWithAccessory accessory={actionButton}>
+        <Text style={[font.link, styles.message, { color }]}>{message}</Text>
+      </TextWithAccessory>
     </View>
   );
 }
@@ -51,12 +58,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: corner.md,
   },
-  message: { flex: 1, paddingVertical: space.md },
-  action: {
-    minWidth: target.thumb,
-    maxWidth: "40%",
-    justifyContent: "center",
-  },
-  actionLabel: { textAlign: "right", textDecorationLine: "underline" },
+  message: { paddingVertical: space.md },
+  action: { maxWidth: "100%", alignItems: "flex-end", justifyContent: "center" },
+  actionLabel: { textDecorationLine: "underline" },
   pressed: { opacity: 0.6 },
 });

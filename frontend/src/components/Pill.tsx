@@ -17,7 +17,7 @@ export function Pill({
   return (
     <View style={[styles.pill, { backgroundColor: wash }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text style={[font.tag, { color: text }]}>{label}</Text>
+      <Text style={[styles.label, { color: text }]}>{label}</Text>
     </View>
   );
 }
@@ -28,6 +28,7 @@ export function PillRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   pill: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
@@ -35,5 +36,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: corner.pill,
   },
+  label: { ...font.tag, flexShrink: 1 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
 });

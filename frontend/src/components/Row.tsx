@@ -2,8 +2,10 @@ import type { Tone } from "@handtrail/domain";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space, target } from "../../constants/tokens";
+import { useLargeText } from "../hooks/useLargeText";
 import { Checkable } from "./Checkable";
 import { Icon, type IconName, IconSquare } from "./Icon";
+import { TextWithAccessory } from "./TextWithAccessory";
 
 const CHOICES = {
   single: { role: "radio", on: "radio-button-on", off: "radio-button-off" },
@@ -42,8 +44,10 @@ export function Row({
   single,
   onPress,
 }: RowProps): ReactNode {
+  const maxFactLineCount = useLargeText() ? 4 : 2;
   const line = facts.filter(Boolean).join(" · ");
   const choice = checked === undefined ? undefined : CHOICES[single ? "single" : "several"];
+  const showsChevron = end === undefined && !!onPress && !choice;
   const content = (
     <>
       {choice ? (
@@ -51,17 +55,17 @@ export function Row({
       ) : (
         <IconSquare name={icon} tone={tone} />
       )}
-      <View style={styles.words}>
+      <TextWithAccessory accessory={end}>
         {!!caption && <Text style={font.tag}>{caption}</Text>}
         {typeof title === "string" ? <Text style={font.strong}>{title}</Text> : title}
         {!!line && (
-          <Text style={font.fact} numberOfLines={2}>
+          <Text style={font.fact} numberOfLines={maxFactLineCount}>
             {line}
           </Text>
         )}
         {children}
-      </View>
-      {end ?? (onPress && !choice && <Icon name="chevron-forward-outline" color={palette.hint} />)}
+      </TextWithAccessory>
+      {showsChevron && <Icon name="chevron-forward-outline" color={palette.hint} />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -87,5 +91,4 @@ const styles = StyleSheet.create({
     borderRadius: corner.lg,
   },
   pressed: { backgroundColor: palette.muted },
-  words: { flex: 1, gap: 2 },
 });

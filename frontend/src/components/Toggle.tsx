@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet, Text, View } from "react-native";
-import { corner, font, palette, space, target } from "../../constants/tokens";
+import { corner, font, palette, space } from "../../constants/tokens";
+import { useTarget } from "../store/target";
 import { Checkable } from "./Checkable";
 import type { Bound } from "./Field";
 
@@ -14,13 +15,14 @@ interface ToggleProps {
 
 /** A switch whose whole row can be tapped. */
 export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactNode {
+  const minHeight = useTarget();
   return (
     <Checkable
       role="switch"
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.row, { minHeight }, pressed && styles.pressed]}
     >
       <View style={styles.words}>
         <Text style={font.strong}>{label}</Text>
@@ -43,7 +45,7 @@ export function ToggleField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: target.thumb, flexDirection: "row", alignItems: "center", gap: space.md },
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
   pressed: { opacity: 0.7 },
   words: { flex: 1, gap: 2 },
   track: { width: 52, padding: 3, borderRadius: corner.pill, backgroundColor: palette.hint },

@@ -1,9 +1,11 @@
 import { type Module, MODULE_NAMES } from "@handtrail/domain";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { Unreachable } from "../api/backend";
+import { useLargeText } from "../hooks/useLargeText";
 import { greeting } from "../lib/times";
 import { useOffline, useShift, useWorkView } from "../store/shift";
 import { Awaiting, Blank, type BlankProps } from "./Blank";
+import { ButtonRow } from "./Button";
 import { Section } from "./Card";
 import { CardList } from "./CardList";
 import { CountTiles, type Tile } from "./CountTiles";
@@ -16,10 +18,13 @@ export interface Pile<Item> extends Omit<Tile<string>, "count"> {
   link?: ComponentProps<typeof Section>["link"];
 }
 
-interface WorkListProps<Item> extends Pick<ComponentProps<typeof Screen>, "tools" | "footer"> {
+interface WorkListProps<Item> extends Pick<ComponentProps<typeof Screen>, "tools"> {
   module: Module;
   piles: Pile<Item>[];
   row(item: Item): ReactNode;
+  primaryButton: ReactNode;
+  /** Beside `primaryButton`. With large text they scroll with the list, to leave it room. */
+  secondaryButtons: ReactNode;
 }
 
 /** A module's tab: its counts, and the list behind the chosen one. It opens on the first with work in it. */
@@ -27,7 +32,9 @@ export function WorkList<Item extends { id: string }>({
   module,
   piles,
   row,
-  ...frame
+  primaryButton,
+  secondaryButtons,
+  tools,
 }: WorkListProps<Item>): ReactNode {
   const { courier } = useShift();
   const {
@@ -35,6 +42,7 @@ export function WorkList<Item extends { id: string }>({
     holdings,
   } = useWorkView();
   const offline = useOffline();
+  const isLargeText = useLargeText();
   const [chosen, setChosen] = useState<string>();
   const pile =
     piles.find(({ key }) => key === chosen) ??
@@ -50,7 +58,13 @@ export function WorkList<Item extends { id: string }>({
       subtitle={`${company.name} · ${site?.name}`}
       body="list"
       gloved={module === "crossdock"}
-      {...frame}
+      tools={tools}
+      footer={
+        <ButtonRow>
+          {!isLargeText && secondaryButtons}
+          {primaryButton}
+        </ButtonRow>
+      }
     >
       <CardList
         items={pile.items}
@@ -58,6 +72,7 @@ export function WorkList<Item extends { id: string }>({
         onRefresh={sync}
         header={
           <>
+            {isLargeText && <ButtonRow>{secondaryButtons}</ButtonRow>}
             <Section title={`${greeting(company.timezone)}, ${user.name.split(" ")[0]}`}>
               <CountTiles
                 tiles={piles.map((each) => ({ ...each, count: each.items.length }))}

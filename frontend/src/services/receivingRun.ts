@@ -23,6 +23,8 @@ export interface Arrival {
   trackingNo: string;
   /** False for a logged parcel that came back in, whose record a mis-scan must not close. */
   isNew: boolean;
+  /** An undone arrival keeps its row, so that a double tap cannot undo the next one. */
+  isUndone?: boolean;
 }
 
 /** A scan that brought no parcel in. It stays in the list until the clerk has dealt with it. */
@@ -147,7 +149,12 @@ export class ReceivingRun {
       recordId: id,
       values: { closedReason: "mis_scan" },
     });
-    this.change({ arrivals: without(this.state.get().arrivals, id) });
+    const { arrivals } = this.state.get();
+    this.change({
+      arrivals: arrivals.map((arrival) =>
+        arrival.id === id ? { ...arrival, isUndone: true } : arrival,
+      ),
+    });
   }
 
   /** A parcel that was asked about has its recipient, or is known to have none in the directory. */

@@ -12,12 +12,13 @@ import { useProfile } from "../../../src/store/shift";
 import { useAttentionCount } from "../../../src/store/sync";
 
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
+  const letterCount = title.replace(/\W/g, "").length;
   return {
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
     // Each takes the width that its label needs, so that five fit on a narrow phone.
-    tabBarItemStyle: { flexGrow: title.length + 2 },
+    tabBarItemStyle: { flexGrow: letterCount + 2 },
   };
 }
 

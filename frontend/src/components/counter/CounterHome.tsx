@@ -8,7 +8,7 @@ import { type CounterPile, counterPiles, looseParcels } from "../../services/ord
 import { useNotifier } from "../../store/notifier";
 import { usePrompts } from "../../store/prompts";
 import { useShift, useWorkView } from "../../store/shift";
-import { Button, ButtonRow, IconButton } from "../Button";
+import { Button, IconButton } from "../Button";
 import { ParcelRow } from "../parcels/ParcelRow";
 import { Pill } from "../Pill";
 import { type Pile, WorkList } from "../WorkList";
@@ -118,22 +118,22 @@ export function CounterHome(): ReactNode {
             onPress={() => setFinding(true)}
           />
         }
-        footer={
-          <ButtonRow>
-            <Button
-              grow
-              look="outline"
-              icon="scan-outline"
-              label="Receive"
-              onPress={() => router.navigate("/counter/receive")}
-            />
-            <Button
-              grow
-              icon="qr-code-outline"
-              label="Pickup"
-              onPress={() => router.navigate("/counter/pickup")}
-            />
-          </ButtonRow>
+        secondaryButtons={
+          <Button
+            grow
+            look="outline"
+            icon="scan-outline"
+            label="Receive"
+            onPress={() => router.navigate("/counter/receive")}
+          />
+        }
+        primaryButton={
+          <Button
+            grow
+            icon="qr-code-outline"
+            label="Pickup"
+            onPress={() => router.navigate("/counter/pickup")}
+          />
         }
       />
       {finding && (

@@ -1,6 +1,5 @@
 import {
   type Channel,
-  countOf,
   type CustomerMail,
   customerMail,
   customerText,
@@ -54,6 +53,7 @@ export function MessagePreview({
   const codes = { pin, link: pickupLink(server, "XX".repeat(TOKEN_BYTES)) };
   const facts = { company, site, order, deadline, codes };
   const [text, mail] = [customerText(facts), customerMail(facts)];
+  const segmentCount = smsSegments(text);
   return (
     <Section title="Preview">
       <Notice
@@ -62,7 +62,9 @@ export function MessagePreview({
       />
       {channels.includes("sms") && (
         <Card>
-          <Text style={font.tag}>SMS · {countOf(smsSegments(text), "segment")}</Text>
+          <Text style={font.tag}>
+            {segmentCount > 1 ? `SMS · sent in ${segmentCount} parts` : "SMS"}
+          </Text>
           <Text style={[styles.words, styles.bubble]}>{text}</Text>
         </Card>
       )}

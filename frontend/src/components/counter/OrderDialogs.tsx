@@ -67,7 +67,7 @@ export function ReturnOrderDialog(props: OrderDialogProps): ReactNode {
         form={entry.form}
         name="note"
         label="Reason"
-        placeholder="Not collected, cancelled, damaged…"
+        placeholder="Not collected, cancelled…"
         multiline
         autoFocus
       />

@@ -39,6 +39,7 @@ export function OrderScreen({ order, file }: OrderProps): ReactNode {
   const notify = step(order.noticeId ? "Re-notify" : "Notify", "notifications-outline", "notify");
   const pickup = step("Pickup", "qr-code-outline", "pickup");
   const addParcel = step("Add parcel", "add-circle-outline", "add-parcel");
+  const editCustomer = dialog("Edit customer", "create-outline", CorrectCustomerDialog);
   const nextSteps: Record<CounterPile, Offer | undefined> = {
     toShelve: shelve,
     toNotify: notify,
@@ -57,7 +58,7 @@ export function OrderScreen({ order, file }: OrderProps): ReactNode {
     notify,
     addParcel,
     parcels.length > 1 && dialog("Remove parcel", "remove-circle-outline", RemoveParcelDialog),
-    dialog("Edit customer", "pencil-outline", CorrectCustomerDialog),
+    editCustomer,
     dialog("Return", "return-up-back-outline", ReturnOrderDialog),
   ].filter((offer) => offer !== false);
 
@@ -83,7 +84,11 @@ export function OrderScreen({ order, file }: OrderProps): ReactNode {
         )}
         {!!order.noticeId && obstacle && <Notice tone="warning" message={obstacle.message} />}
         {main && channelsOf(order).length === 0 && (
-          <Notice tone="info" message="Add an email or a phone number before you notify." />
+          <Notice
+            tone="info"
+            message="Add an email or a phone number before you notify."
+            action={{ ...editCustomer, label: "Add" }}
+          />
         )}
         <OrderFacts order={order} />
         {main && <ActionGrid offers={offers.filter((offer) => offer !== main)} />}

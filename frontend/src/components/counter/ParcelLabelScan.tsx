@@ -1,12 +1,11 @@
-import { isClosed } from "@handtrail/domain";
 import type { ComponentProps, ReactNode } from "react";
 import { useTask } from "../../hooks/useTask";
-import { lookUpNumber } from "../../services/lookUp";
 import { useShift } from "../../store/shift";
 import { Button } from "../Button";
-import { answerLabel, type ScannedLabel } from "../scan/answerLabel";
+import type { ScannedLabel } from "../scan/answerLabel";
 import { type ScanAnswer, Scanner } from "../scan/Scanner";
 import { Screen } from "../Screen";
+import { answerOrderParcelScan } from "./answerOrderParcelScan";
 
 interface ParcelLabelScanProps extends Pick<ComponentProps<typeof Screen>, "title" | "onBack"> {
   /** Gets nothing for a parcel without a label. What it throws is shown as a refusal. */
@@ -23,19 +22,6 @@ export function ParcelLabelScan({ onLabel, ...screen }: ParcelLabelScanProps): R
   }
   const unlabelled = useTask(take);
 
-  async function accept(label: ScannedLabel): Promise<ScanAnswer> {
-    const twin = await lookUpNumber(shift, label.trackingNo);
-    if (!twin || !isClosed(twin)) return take(label);
-    return {
-      signal: "duplicate",
-      message: "This number belongs to a closed parcel.",
-      offer: {
-        label: "New parcel, same number",
-        take: () => take({ ...label, reuseNumber: true }),
-      },
-    };
-  }
-
   return (
     <Screen
       {...screen}
@@ -48,7 +34,11 @@ export function ParcelLabelScan({ onLabel, ...screen }: ParcelLabelScanProps): R
         />
       }
     >
-      <Scanner label="Tracking number" onScan={(scan) => answerLabel(scan, accept)} />
+      <Scanner
+        label="Tracking number"
+        prompt="Scan the parcel’s own label."
+        onScan={(scan) => answerOrderParcelScan(scan, shift, take)}
+      />
     </Screen>
   );
 }

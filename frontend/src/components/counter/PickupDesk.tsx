@@ -147,8 +147,13 @@ export function PickupDesk(): ReactNode {
             message="Pickup needs a connection, since only the server can check a code."
           />
         )}
-        <Text style={font.strong}>Scan the QR code in the customer’s message.</Text>
-        <Scanner ref={scanner} noTyping label="Pickup code" onScan={onScan} />
+        <Scanner
+          ref={scanner}
+          noTyping
+          label="Pickup code"
+          prompt="Scan the QR code in the customer’s message."
+          onScan={onScan}
+        />
       </Screen>
       {choosing && (
         <OrderSheet

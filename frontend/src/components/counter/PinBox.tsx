@@ -55,7 +55,7 @@ export function PinBox({ autoFocus, onEntry }: PinBoxProps): ReactNode {
     <TextBox
       label="PIN"
       hideLabel
-      placeholder={`Or enter the ${PIN_DIGITS}-digit PIN`}
+      placeholder={`${PIN_DIGITS}-digit PIN`}
       inputMode="numeric"
       autoFocus={autoFocus}
       {...typing}

@@ -6,7 +6,6 @@ import { lookUpOrder } from "../../services/orderBook";
 import { usePrompts } from "../../store/prompts";
 import { useShift, useWorkView } from "../../store/shift";
 import { Button } from "../Button";
-import { Notice } from "../Notice";
 import { type Scan, type ScanAnswer, Scanner } from "../scan/Scanner";
 import { Screen } from "../Screen";
 import { NewOrderForm, type OrderNumber } from "./NewOrderForm";
@@ -68,13 +67,15 @@ export function ReceiveOrder(): ReactNode {
         title={parcel ? "Add to an order" : "Receive order"}
         footer={<Button look="outline" {...otherWay} />}
       >
-        {parcel && (
-          <Notice
-            tone="info"
-            message={`Scan the number of the order that ${trackingNo} belongs to.`}
-          />
-        )}
-        <Scanner label="Order number" onScan={onScan} />
+        <Scanner
+          label="Order number"
+          prompt={
+            parcel
+              ? `Scan the number of the order that ${trackingNo} belongs to.`
+              : "Scan the order number."
+          }
+          onScan={onScan}
+        />
       </Screen>
       {choosing && (
         <OrderSheet

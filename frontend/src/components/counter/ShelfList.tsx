@@ -25,13 +25,17 @@ export function ShelfList({ parcels, large, rowProps }: ShelfListProps): ReactNo
       {fetchingOrder(parcels, ledger).map((parcel) => {
         const cold = keptCold(parcel, ledger);
         const bin = binOf(parcel, ledger);
-        const face = large && bin ? font.display : font.figure;
+        const face = large ? font.display : font.figure;
         return (
           <Row
             key={parcel.id}
             icon={cold ? "snow-outline" : "cube-outline"}
             tone={cold ? "info" : "brand"}
-            title={!parcel.finishedAt && <Text style={face}>{bin ?? "Not shelved"}</Text>}
+            title={
+              !parcel.finishedAt && (
+                <Text style={bin ? face : font.tag}>{bin ?? "Not shelved"}</Text>
+              )
+            }
             {...rowProps?.(parcel)}
           >
             <TrackingNumber value={parcel.trackingNo} />

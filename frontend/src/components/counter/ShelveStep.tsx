@@ -115,6 +115,9 @@ function BinStep({
           label="Bin barcode"
           onScan={(scan) => answerBin(scan, bins, pick) ?? NOT_A_BIN}
         />
+        {candidates.length === 1 && move === "relocated" && (
+          <ShelfList parcels={candidates} rowProps={() => ({ caption: "Now in" })} />
+        )}
         {candidates.length > 1 && (
           <ShelfList
             parcels={candidates}

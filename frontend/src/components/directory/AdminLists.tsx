@@ -49,7 +49,7 @@ function KeptList<Item extends { id: string }>({
   const buttonsFor = (item: Item): ReactNode => (
     <ButtonRow>
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         label={`Edit ${nameOf(item)}`}
         onPress={() => setEditing({ item })}
       />

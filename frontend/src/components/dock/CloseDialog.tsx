@@ -23,7 +23,12 @@ export function CloseDialog({ master, cartons, onDone }: CloseDialogProps): Reac
   const { reference, childCount, unweighedCount, weightKg } = master;
   const damaged = cartons.filter((carton) => carton.damaged).length;
   return (
-    <FormDialog title={`Close ${reference}?`} confirm="Close" entry={entry} onClose={onDone}>
+    <FormDialog
+      title={`Close ${reference}?`}
+      confirm="Confirm close"
+      entry={entry}
+      onClose={onDone}
+    >
       <Text style={font.display}>{countOf(childCount, "carton")}</Text>
       <Text style={font.figure}>{loadWeight(master)}</Text>
       {unweighedCount > 0 && weightKg > 0 && (

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { dockPiles, type DockPiles } from "../../services/dockPiles";
 import { useWorkView } from "../../store/shift";
-import { Button, ButtonRow } from "../Button";
+import { Button, TitleBarButton } from "../Button";
 import { ParcelRow } from "../parcels/ParcelRow";
 import { type Pile, WorkList } from "../WorkList";
 import { MasterRow, STAGE_LOOKS } from "./MasterRow";
@@ -80,20 +80,23 @@ export function DockHome(): ReactNode {
         "reference" in item ? <MasterRow master={item} /> : <ParcelRow parcel={item} view={view} />
       }
       tools={
-        <Button
-          look="plain"
+        <TitleBarButton
           icon="barcode-outline"
           label="Scan master"
           onPress={() => router.navigate("/dock/scan")}
         />
       }
-      footer={
-        <ButtonRow>
+      secondaryButtons={
+        <>
           <Button grow look="outline" label="Receive" onPress={receiveBy("receive")} />
           <Button grow look="outline" label="Scan many" onPress={receiveBy("run")} />
+        </>
+      }
+      primaryButton={
+        <>
           <Button grow label="New master" onPress={() => setStarting(true)} />
           {starting && <NewMasterDialog onClose={() => setStarting(false)} />}
-        </ButtonRow>
+        </>
       }
     />
   );

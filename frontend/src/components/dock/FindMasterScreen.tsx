@@ -24,7 +24,7 @@ export function FindMasterScreen(): ReactNode {
 
   return (
     <Screen gloved title="Scan a master">
-      <Scanner label="Reference or SSCC" onScan={open} />
+      <Scanner label="Reference or SSCC" prompt="Scan the label on the pallet." onScan={open} />
     </Screen>
   );
 }

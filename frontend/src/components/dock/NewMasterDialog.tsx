@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { Text } from "react-native";
+import { font } from "../../../constants/tokens";
 import { useEntry } from "../../hooks/useEntry";
 import { useShift } from "../../store/shift";
 import { Field } from "../Field";
@@ -16,11 +18,12 @@ export function NewMasterDialog({ onClose }: { onClose(): void }): ReactNode {
   });
   return (
     <FormDialog title="New master" confirm="Create" entry={entry} onClose={onClose}>
+      <Text style={font.line}>Leave the reference empty to have one made.</Text>
       <Field
         form={entry.form}
         name="reference"
         label="Reference"
-        placeholder="Leave empty to have one made"
+        placeholder="Optional"
         autoCapitalize="characters"
         onSubmitEditing={entry.submit}
       />

@@ -1,8 +1,8 @@
 import { countOf, type LedgerView, type Parcel, whereabouts } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { corner, palette, tones } from "../../../constants/tokens";
+import { StyleSheet, Text, View } from "react-native";
+import { corner, font, palette, space, tones } from "../../../constants/tokens";
 import { useEntry } from "../../hooks/useEntry";
 import { goBack } from "../../lib/navigation";
 import { othersFor } from "../../services/mailroomPiles";
@@ -15,7 +15,7 @@ import { Notice } from "../Notice";
 import { type ChosenProps, idsOf } from "../parcels/ChosenParcels";
 import { STATUS_LOOKS } from "../parcels/looks";
 import { binOf, ParcelRow } from "../parcels/ParcelRow";
-import { numberEnding } from "../parcels/TrackingNumber";
+import { numberEnding, TrackingNumber } from "../parcels/TrackingNumber";
 import { useTicks } from "../parcels/useTicks";
 import { Row } from "../Row";
 import { Screen } from "../Screen";
@@ -35,6 +35,16 @@ function getLocationWarning(
   const isOnRound = selected.some(({ status }) => status === "in_transit");
   const hasUnloadedParcel = unselected.some(({ status }) => status === "assigned");
   return isOnRound && hasUnloadedParcel ? "Not loaded for this round." : undefined;
+}
+
+function TrackingNumberSummary({ parcels }: { parcels: Parcel[] }): ReactNode {
+  const [firstParcel] = parcels;
+  if (firstParcel && parcels.length === 1) return <TrackingNumber value={firstParcel.trackingNo} />;
+  return (
+    <Text style={font.fact} numberOfLines={2}>
+      {parcels.map(({ trackingNo }) => numberEnding(trackingNo)).join(" · ")}
+    </Text>
+  );
 }
 
 export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
@@ -99,13 +109,10 @@ export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
           icon="person-outline"
           caption={recipient ? "Recipient" : "Recipients"}
           title={recipient?.name ?? countOf(people.length, "person", "people")}
-          facts={[
-            ...(recipient ? [whereabouts(recipient)] : people.map(({ name }) => name)),
-            ...parcels.map(({ trackingNo }) =>
-              parcels.length > 1 ? numberEnding(trackingNo) : trackingNo,
-            ),
-          ]}
-        />
+          facts={recipient ? [whereabouts(recipient)] : people.map(({ name }) => name)}
+        >
+          <TrackingNumberSummary parcels={parcels} />
+        </Row>
       </Card>
       {unselected.length > 0 && (
         <Notice
@@ -128,6 +135,7 @@ export function DeliverStep({ parcels: current }: ChosenProps): ReactNode {
           style={[styles.pad, !!unsigned && styles.faulty]}
         >
           <SignaturePad key={padKey} onDrawing={setDrawing} onSigned={sign} />
+          <View style={styles.signatureLine} />
         </View>
         <FieldFault message={unsigned} />
       </Section>
@@ -179,6 +187,15 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: palette.hint,
     backgroundColor: palette.card,
+  },
+  signatureLine: {
+    position: "absolute",
+    left: space.xl,
+    right: space.xl,
+    bottom: "25%",
+    height: 1.5,
+    backgroundColor: palette.rule,
+    pointerEvents: "none",
   },
   faulty: { borderColor: tones.bad.text },
 });

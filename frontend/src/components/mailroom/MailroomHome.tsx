@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useMailroomPiles, useWarmDirectory } from "../../store/piles";
 import { useWorkView } from "../../store/shift";
-import { Button, ButtonRow } from "../Button";
+import { Button, TitleBarButton } from "../Button";
 import { ParcelRow } from "../parcels/ParcelRow";
 import { type Pile, WorkList } from "../WorkList";
 
@@ -17,6 +17,7 @@ function withSelectLink(pile: Pile<Parcel>): Pile<Parcel> {
 export function MailroomHome(): ReactNode {
   const view = useWorkView();
   const { toAssign, toDeliver, held, done, unknown, old } = useMailroomPiles();
+  const hasOtherParcels = [toDeliver, held, done, unknown].some((list) => list.length > 0);
   useWarmDirectory();
 
   const piles: Pile<Parcel>[] = [
@@ -26,7 +27,12 @@ export function MailroomHome(): ReactNode {
       icon: "cube-outline",
       tone: "accent",
       items: toAssign,
-      blank: { title: "No packages yet – tap Receive", hint: "Scan a label to start its trail." },
+      blank: {
+        title: hasOtherParcels
+          ? "Nothing to assign – tap Receive"
+          : "No packages yet – tap Receive",
+        hint: "Scan a label to start its trail.",
+      },
     },
     {
       key: "toDeliver",
@@ -80,15 +86,15 @@ export function MailroomHome(): ReactNode {
       module="internal_ops"
       piles={[...piles, ...troubles.filter(({ items }) => items.length > 0)].map(withSelectLink)}
       tools={
-        <Button
-          look="plain"
+        <TitleBarButton
+          icon="desktop-outline"
           label="Desk pickup"
           onPress={() => router.navigate("/mailroom/collect")}
         />
       }
       row={(parcel) => <ParcelRow parcel={parcel} view={view} />}
-      footer={
-        <ButtonRow>
+      secondaryButtons={
+        <>
           <Button
             grow
             look="outline"
@@ -101,12 +107,14 @@ export function MailroomHome(): ReactNode {
             label="Scan many"
             onPress={() => router.navigate("/packages/run?module=internal_ops")}
           />
-          <Button
-            grow
-            label="Receive"
-            onPress={() => router.navigate("/packages/receive?module=internal_ops")}
-          />
-        </ButtonRow>
+        </>
+      }
+      primaryButton={
+        <Button
+          grow
+          label="Receive"
+          onPress={() => router.navigate("/packages/receive?module=internal_ops")}
+        />
       }
     />
   );

@@ -1,11 +1,14 @@
 import { countOf, mayMove, type Parcel, whereabouts } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useRef, useState } from "react";
+import { Text } from "react-native";
+import { font } from "../../../constants/tokens";
 import { type DeskCall, deskCalls, trolleyOf } from "../../services/trolley";
 import { useTrolleyLoad } from "../../store/piles";
 import { useShift, useWorkView } from "../../store/shift";
 import { Blank } from "../Blank";
 import { Button, ButtonRow } from "../Button";
+import { Section } from "../Card";
 import { CardList, ListTools } from "../CardList";
 import { idsOf } from "../parcels/ChosenParcels";
 import { numberEnding } from "../parcels/TrackingNumber";
@@ -106,7 +109,12 @@ export function RoundScreen(): ReactNode {
                 label="Load more"
                 onPress={() => setLoadingRequested(true)}
               />
-              <Button grow label="Unload the rest" onPress={() => openSelection("trolley")} />
+              <Button
+                grow
+                look="outline"
+                label="Unload the rest"
+                onPress={() => openSelection("trolley")}
+              />
             </ButtonRow>
           )
         }
@@ -123,7 +131,18 @@ export function RoundScreen(): ReactNode {
         <CardList
           items={calls}
           row={(call) => <DeskCallRow call={call} />}
-          header={refusals}
+          header={
+            isLoadingTrolley ? (
+              refusals
+            ) : (
+              <>
+                {refusals}
+                <Section title={`${countOf(calls.length, "desk")} to visit`}>
+                  <Text style={font.line}>Tap a person to deliver their parcels.</Text>
+                </Section>
+              </>
+            )
+          }
           blank={
             <Blank
               icon="cart-outline"

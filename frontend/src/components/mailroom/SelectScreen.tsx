@@ -1,4 +1,4 @@
-import { countOf, mayMove, type Move, type Parcel } from "@handtrail/domain";
+import { mayMove, type Move, type Parcel } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Text } from "react-native";
@@ -7,9 +7,9 @@ import { useTask } from "../../hooks/useTask";
 import { goBack } from "../../lib/navigation";
 import { trolleyOf } from "../../services/trolley";
 import { useShift, useWorkView } from "../../store/shift";
-import { ActionGrid, type Offer } from "../ActionGrid";
+import { ActionToolbar, type Offer } from "../ActionGrid";
 import { Blank } from "../Blank";
-import { Button } from "../Button";
+import { TitleBarButton } from "../Button";
 import { CardList, ListTools } from "../CardList";
 import { idsOf } from "../parcels/ChosenParcels";
 import { STATUS_LOOKS } from "../parcels/looks";
@@ -70,14 +70,12 @@ export function SelectScreen({ parcels, aboard }: SelectScreenProps): ReactNode 
   return (
     <>
       <Screen
-        title={
-          chosen.length > 0 ? `${countOf(chosen.length, "parcel")} selected` : "Select parcels"
-        }
+        title={chosen.length > 0 ? `${chosen.length} selected` : "Select parcels"}
         body="list"
         tools={
           parcels.length > 0 && (
-            <Button
-              look="plain"
+            <TitleBarButton
+              icon={isAll ? "checkbox" : "square-outline"}
               label={isAll ? "Select none" : "Select all"}
               onPress={() => ticks.set(parcels, !isAll)}
             />
@@ -85,7 +83,7 @@ export function SelectScreen({ parcels, aboard }: SelectScreenProps): ReactNode 
         }
         footer={
           chosen.length > 0 ? (
-            <ActionGrid offers={offers} />
+            <ActionToolbar offers={offers} />
           ) : (
             <Text style={font.line}>Tap or scan parcels to select them.</Text>
           )

@@ -15,6 +15,7 @@ interface ConfirmStepProps extends ChosenProps {
   confirm: string;
   /** The toast. */
   done: string;
+  notePlaceholder?: string;
   intentFor(parcel: Parcel, note: string): Intent<QueueableType>;
   children?: ReactNode;
 }
@@ -25,6 +26,7 @@ export function ConfirmStep({
   title,
   confirm,
   done,
+  notePlaceholder = "Optional",
   intentFor,
   children,
 }: ConfirmStepProps): ReactNode {
@@ -38,12 +40,13 @@ export function ConfirmStep({
   return (
     <Screen
       title={title}
+      gloved={parcels[0].module === "crossdock"}
       fault={fault}
       footer={<Button label={confirm} icon="checkmark-outline" busy={busy} onPress={submit} />}
     >
       <ChosenParcels parcels={parcels} />
       {children}
-      <Field form={form} name="note" label="Note" multiline />
+      <Field form={form} name="note" label="Note" placeholder={notePlaceholder} multiline />
     </Screen>
   );
 }

@@ -73,6 +73,7 @@ export function PhotoStep({ parcels: [parcel] }: ChosenProps): ReactNode {
   return (
     <Screen
       title="Photo & damage"
+      gloved={parcel.module === "crossdock"}
       fault={fault}
       footer={<Button label="Save" icon="checkmark-outline" busy={busy} onPress={submit} />}
     >

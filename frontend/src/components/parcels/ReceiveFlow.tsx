@@ -82,7 +82,11 @@ export function ReceiveFlow({
     return <ReceiveForm module={module} label={label} onRescan={() => setLabel(undefined)} />;
   return (
     <Screen title="Scan" gloved={module === "crossdock"}>
-      <Scanner label="Tracking number" onScan={(scan) => answerLabel(scan, accept)} />
+      <Scanner
+        label="Tracking number"
+        prompt="Scan the tracking barcode on the label."
+        onScan={(scan) => answerLabel(scan, accept)}
+      />
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import { corner, font, palette, space, tones } from "../../../constants/tokens";
 import { useTask } from "../../hooks/useTask";
 import { signalScan } from "../../lib/feedback";
 import type { Arrival, ReceivingRun, Snag } from "../../services/receivingRun";
-import { usePrompts } from "../../store/prompts";
 import { useWorkView } from "../../store/shift";
 import { Button, IconButton } from "../Button";
 import { Row } from "../Row";
@@ -32,13 +31,13 @@ export const ArrivalRow = memo(function ArrivalRow({
   run: ReceivingRun;
 }): ReactNode {
   const view = useWorkView();
-  const { toast } = usePrompts();
   const { id, trackingNo } = arrival;
-  const undo = useTask(async () => {
-    await run.undo(arrival);
-    toast(`${trackingNo} undone`);
-  });
+  const undo = useTask(() => run.undo(arrival));
   const title = <TrackingNumber value={trackingNo} />;
+  if (arrival.isUndone) {
+    const facts = ["Undone. Scan it again to receive it."];
+    return <Row icon="arrow-undo-outline" tone="neutral" title={title} facts={facts} />;
+  }
   const parcel = view.parcel(id);
   // The server knows more numbers than the phone, so it may still find a scan to be a duplicate.
   if (!parcel) {

@@ -1,5 +1,6 @@
 import { countOf, type Module, overruledNumber, readScan, SCAN_HINTS } from "@handtrail/domain";
-import { type ReactNode, useRef, useState, useSyncExternalStore } from "react";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ComponentProps, type ReactNode, useRef, useState, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../constants/tokens";
 import { explain } from "../../hooks/useTask";
@@ -47,13 +48,23 @@ async function takeScan(run: ReceivingRun, { raw, symbology }: Scan): Promise<Sc
   return { signal };
 }
 
-function Tally({ run }: RunProps): ReactNode {
+/** Shows the run's counts in the title bar. It subscribes here so that a scan does not re-render `children`. */
+function RunFrame({
+  run,
+  ...screenProps
+}: RunProps & Omit<ComponentProps<typeof Screen>, "title" | "tools">): ReactNode {
   const { arrivals, snags } = useObserved(run.state);
+  const receivedCount = arrivals.filter(({ isUndone }) => !isUndone).length;
   return (
-    <View role="status" aria-live="polite" style={styles.tally}>
-      {snags.length > 0 && <Pill tone="bad" label={`${snags.length} to check`} />}
-      <Pill tone="good" label={`${arrivals.length} received`} />
-    </View>
+    <Screen
+      {...screenProps}
+      title={receivedCount > 0 ? `${receivedCount} received` : "Receiving run"}
+      tools={
+        <View role="status" aria-live="polite" style={styles.titleBarStatus}>
+          {snags.length > 0 && <Pill tone="bad" label={`${snags.length} to check`} />}
+        </View>
+      }
+    />
   );
 }
 
@@ -76,6 +87,7 @@ function AddressingChoice({ run }: RunProps): ReactNode {
   useWarmDirectory();
   return (
     <Chips
+      fullBleed
       label="Recipient"
       options={optionsOf<Addressing>({
         later: "Assign later",
@@ -143,38 +155,41 @@ function RecipientQuestion({
   );
 }
 
+/** Asks for confirmation before any navigation leaves a run that has unresolved scans. */
+function useUnresolvedScanGuard(run: ReceivingRun): void {
+  const navigation = useNavigation();
+  const { ask } = usePrompts();
+  const scanCount = useSyncExternalStore(run.state.subscribe, () => run.state.get().snags.length);
+  usePreventRemove(scanCount > 0, async ({ data }) => {
+    const isConfirmed = await ask({
+      title: `${countOf(scanCount, "scan")} to check`,
+      message: "Duplicate and refused scans received nothing. All the others are saved.",
+      confirm: "Finish anyway",
+      cancel: "Check",
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+}
+
 /** Receives parcel after parcel, with no tap between them. */
 export function RunScreen({ module }: { module: Module }): ReactNode {
   const shift = useShift();
-  const { ask } = usePrompts();
   const [run] = useState(() => new ReceivingRun(shift, module));
   const scanner = useRef<ScanTaker>(null);
-
-  async function finish(): Promise<void> {
-    const { length } = run.state.get().snags;
-    const question = {
-      title: `${countOf(length, "scan")} to check`,
-      message: "Those scans received nothing. All the others are saved.",
-      confirm: "Finish anyway",
-      cancel: "Check",
-    };
-    if (length === 0 || (await ask(question))) goBack();
-  }
+  useUnresolvedScanGuard(run);
 
   return (
     <>
-      <Screen
-        title="Receiving run"
+      <RunFrame
+        run={run}
         body="list"
         gloved={module === "crossdock"}
-        onBack={finish}
-        tools={<Tally run={run} />}
         footer={
           <View style={styles.footer}>
             <View style={styles.carrier}>
               <CarrierChoice run={run} />
             </View>
-            <Button label="Finish run" icon="checkmark-outline" onPress={finish} />
+            <Button grow label="Finish run" icon="checkmark-outline" onPress={goBack} />
           </View>
         }
       >
@@ -188,14 +203,14 @@ export function RunScreen({ module }: { module: Module }): ReactNode {
           {module === "internal_ops" && <AddressingChoice run={run} />}
         </ListTools>
         <RunLines run={run} />
-      </Screen>
+      </RunFrame>
       <RecipientQuestion run={run} onScan={(raw) => scanner.current?.take({ raw })} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  tally: { alignItems: "flex-end", gap: 2, paddingRight: space.md },
+  titleBarStatus: { paddingRight: space.md },
   footer: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
   carrier: { flexGrow: 1, flexBasis: 140 },
 });

@@ -21,7 +21,7 @@ import { usePrompts } from "../../store/prompts";
 import { useObserved } from "../../store/session";
 import { useShift, useWorkView } from "../../store/shift";
 import { Blank } from "../Blank";
-import { Button } from "../Button";
+import { Button, TitleBarButton } from "../Button";
 import { CardList, ListTools } from "../CardList";
 import { BinSheet } from "../directory/BinSheet";
 import { Notice } from "../Notice";
@@ -65,7 +65,10 @@ function ShelfRow({
   line: ShelfLine;
   view: WorkView;
 }): ReactNode {
-  const onRecord = binOf(parcel, view.ledger) ?? standingName(parcel).toLowerCase();
+  const onRecord =
+    sighting === "closed"
+      ? standingName(parcel).toLowerCase()
+      : (binOf(parcel, view.ledger) ?? "no bin");
   const isStray = sighting === "misplaced" || sighting === "closed";
   return (
     <ParcelRow
@@ -152,7 +155,13 @@ export function ShelfCheck({ binId }: { binId?: string }): ReactNode {
       <Screen
         title={bin ? `Shelf check · ${binName(bin)}` : "Shelf check"}
         body="list"
-        tools={<Button look="plain" label="Choose bin" onPress={() => setChoosing(true)} />}
+        tools={
+          <TitleBarButton
+            icon="location-outline"
+            label="Choose bin"
+            onPress={() => setChoosing(true)}
+          />
+        }
         footer={footer}
       >
         <ListTools>

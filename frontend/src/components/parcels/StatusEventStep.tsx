@@ -1,7 +1,10 @@
 import { EVENT_NAMES, mayMove } from "@handtrail/domain";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { useProfile } from "../../store/shift";
-import { Chips, optionsOf } from "../Chips";
+import { Card } from "../Card";
+import { optionsOf } from "../Chips";
+import { Row } from "../Row";
 import type { ChosenProps } from "./ChosenParcels";
 import { ConfirmStep } from "./ConfirmStep";
 
@@ -25,9 +28,23 @@ export function StatusEventStep({ parcels }: ChosenProps): ReactNode {
       title="Status event"
       confirm="Save event"
       done="Event saved"
+      notePlaceholder={kind === "other" ? "What happened?" : undefined}
       intentFor={({ id }, note) => ({ type: `package.${kind}`, recordId: id, values: { note } })}
     >
-      <Chips label="Event type" options={options} value={kind} onChange={setKind} />
+      <Card flush>
+        <View role="radiogroup" aria-label="Event type">
+          {options.map(({ value, label }) => (
+            <Row
+              key={value}
+              icon="flag-outline"
+              title={label}
+              single
+              checked={value === kind}
+              onPress={() => setKind(value)}
+            />
+          ))}
+        </View>
+      </Card>
     </ConfirmStep>
   );
 }

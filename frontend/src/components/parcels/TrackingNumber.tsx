@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row" },
   start: {
     flexShrink: 1,
+    minWidth: 0,
     fontVariant: ["tabular-nums"],
     fontWeight: "500",
     color: palette.secondary,

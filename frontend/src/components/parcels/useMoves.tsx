@@ -71,7 +71,7 @@ export function useMoves(parcel: Parcel): Moves {
     {
       move: "delivered",
       label: "Deliver",
-      icon: "create-outline",
+      icon: "checkmark-done-outline",
       onPress: go("/mailroom/deliver"),
     },
     { move: "received", label: "Receive here", icon: "download-outline", onPress: receiveHere.run },
@@ -107,7 +107,7 @@ export function useMoves(parcel: Parcel): Moves {
       icon: "mail-outline",
       onPress: moveToMailroom.run,
     },
-    { move: "edited", label: "Edit", icon: "pencil-outline", onPress: show(CorrectParcelDialog) },
+    { move: "edited", label: "Edit", icon: "create-outline", onPress: show(CorrectParcelDialog) },
     {
       move: "closed",
       label: "Close",

@@ -1,7 +1,8 @@
 import type { BarcodeScanningResult, BarcodeSettings } from "expo-camera";
 import { type ReactNode, type Ref, useImperativeHandle, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { palette, space } from "../../../constants/tokens";
+import { StyleSheet, Text, View } from "react-native";
+import { font, palette, space } from "../../../constants/tokens";
+import { useLargeText } from "../../hooks/useLargeText";
 import type { ScanSignal } from "../../lib/feedback";
 import { CameraScanFilter } from "../../services/cameraScanFilter";
 import { IconButton } from "../Button";
@@ -32,6 +33,8 @@ interface ScannerProps {
   ref?: Ref<ScanTaker>;
   /** Of the field for typing: "Tracking number". */
   label: string;
+  /** Says what to scan, above the viewfinder. */
+  prompt?: string;
   /** Called for one scan at a time, in order. What it throws is shown as a refusal. */
   onScan(scan: Scan): Answering;
   /** A low viewfinder, above a running list. */
@@ -64,6 +67,7 @@ const BARCODES: BarcodeSettings = {
 export function Scanner({
   ref,
   label,
+  prompt,
   onScan,
   compact,
   noTyping,
@@ -71,6 +75,7 @@ export function Scanner({
 }: ScannerProps): ReactNode {
   const { take, notice } = useScanQueue(onScan);
   const [typed, setTyped] = useState("");
+  const isLargeText = useLargeText();
   const [cameraFilter] = useState(() => new CameraScanFilter());
   useImperativeHandle(ref, () => ({ take }));
 
@@ -98,6 +103,7 @@ export function Scanner({
 
   return (
     <View style={styles.scanner}>
+      {!!prompt && <Text style={font.strong}>{prompt}</Text>}
       {!wedgeOnly && (
         <Viewfinder
           height={compact ? 120 : 220}
@@ -114,7 +120,9 @@ export function Scanner({
           {...typing}
           label={label}
           hideLabel={compact}
-          placeholder={compact ? `Or type the ${label.toLowerCase()}` : "Or type it here"}
+          placeholder={
+            compact && !isLargeText ? `Or type the ${label.toLowerCase()}` : "Or type it here"
+          }
           autoCapitalize="characters"
           enterKeyHint="go"
           end={

@@ -1,6 +1,4 @@
 import type { ReactNode } from "react";
-import { Text } from "react-native";
-import { font } from "../../../constants/tokens";
 import { Scanner } from "../scan/Scanner";
 import { Screen } from "../Screen";
 import { useScanToOpen } from "./useScanToOpen";
@@ -8,8 +6,11 @@ import { useScanToOpen } from "./useScanToOpen";
 export function ScanToOpen(): ReactNode {
   return (
     <Screen title="Scan to open">
-      <Scanner label="Number" onScan={useScanToOpen()} />
-      <Text style={font.line}>Scan a parcel, an order, a master’s label or a bin.</Text>
+      <Scanner
+        label="Number"
+        prompt="Scan a parcel, an order, a master or a bin."
+        onScan={useScanToOpen()}
+      />
     </Screen>
   );
 }

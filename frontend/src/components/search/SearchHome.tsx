@@ -35,6 +35,15 @@ const KINDS: (Option<RecordKind> & { module?: Module })[] = [
   { value: "masters", label: "Masters", module: "crossdock" },
 ];
 
+const NO_MATCHES_MESSAGE = {
+  title: "Nothing found",
+  hint: "Try the last digits of the number, a surname, or another status.",
+};
+const NO_RECORDS_MESSAGE = {
+  title: "Nothing to search yet",
+  hint: "Receive a parcel, and it shows here.",
+};
+
 function statusesOf(kind: RecordKind, modules: Module[]): Option<string>[] {
   if (kind === "packages") return statusFilters(modules);
   if (kind === "masters")
@@ -45,6 +54,7 @@ function statusesOf(kind: RecordKind, modules: Module[]): Option<string>[] {
 const Findings = memo(function Findings(sought: Sought): ReactNode {
   const view = useWorkView();
   const { items, error, loading, loadMore, reload } = useFindings(sought);
+  const emptyMessage = sought.query || sought.status ? NO_MATCHES_MESSAGE : NO_RECORDS_MESSAGE;
   return (
     <CardList
       items={items}
@@ -63,17 +73,7 @@ const Findings = memo(function Findings(sought: Sought): ReactNode {
           />
         )
       }
-      blank={
-        loading ? (
-          <Loading />
-        ) : (
-          <Blank
-            icon="search-outline"
-            title="Nothing found"
-            hint="Try the last digits of the number, a surname, or another status."
-          />
-        )
-      }
+      blank={loading ? <Loading /> : <Blank icon="search-outline" {...emptyMessage} />}
     />
   );
 });
@@ -128,6 +128,7 @@ export function SearchHome(): ReactNode {
         <SearchBox {...typing} label="Search" placeholder="Number or name" />
         {kinds.length > 1 && (
           <Chips
+            fullBleed
             label="Look for"
             options={kinds}
             value={kind}
@@ -135,6 +136,7 @@ export function SearchHome(): ReactNode {
           />
         )}
         <Chips
+          fullBleed
           label="Status"
           options={[{ value: undefined, label: "All" }, ...statusesOf(kind, modules)]}
           value={status}
