@@ -13,10 +13,10 @@ import {
 } from "@handtrail/domain";
 import { type Backend, type Connect, type Endpoint, Unreachable } from "./backend";
 
-const PATIENCE = 20 * SECOND;
-const FILE_PATIENCE = 2 * MINUTE;
+const DEFAULT_TIMEOUT = 20 * SECOND;
+const FILE_TIMEOUT = 2 * MINUTE;
 
-type Answer = Pick<Response, "ok" | "status" | "json" | "arrayBuffer">;
+type Answer = Pick<Response, "ok" | "status" | "headers" | "json" | "arrayBuffer">;
 
 /** The part of `fetch` that we use, which Expo's, a browser's and Node's all have. */
 type Fetch = (
@@ -45,6 +45,33 @@ async function refusalIn(answer: Answer): Promise<Refusal> {
   throw new Unreachable();
 }
 
+/**
+ * Aborts `request` and rejects after `timeout` milliseconds. The abort alone is not enough: on iOS,
+ * expo/fetch never settles a body read once the connection has failed or been aborted.
+ */
+function withTimeout<T>(timeout: number, request: (signal: AbortSignal) => Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const controller = new AbortController();
+    const timer = setTimeout(() => {
+      controller.abort();
+      reject(new Unreachable());
+    }, timeout);
+    request(controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/** On Android, expo/fetch resolves with a partial body if the connection drops during the read. */
+async function readBytes(response: Answer): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const { headers } = response;
+  const isTruncated =
+    !headers.has("Content-Encoding") && bytes.length < Number(headers.get("Content-Length"));
+  if (isTruncated) throw new Unreachable();
+  return bytes;
+}
+
 export function overHttp(fetch: Fetch): Connect {
   return (server, token, watch) => {
     const authorization: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
@@ -54,31 +81,28 @@ export function overHttp(fetch: Fetch): Connect {
       request: Partial<Endpoint<T>>,
       read: (answer: Answer) => Promise<T>,
     ): Promise<T> {
-      const { method, body, idempotencyKey, patience = PATIENCE } = request;
+      const { method, body, idempotencyKey, patience: timeout = DEFAULT_TIMEOUT } = request;
       const isForm = body instanceof FormData;
       const headers = { ...authorization };
       if (idempotencyKey) headers["Idempotency-Key"] = idempotencyKey;
       if (method && !isForm) headers["Content-Type"] = "application/json";
-      // Android's fetch never gives up by itself.
-      const deadline = new AbortController();
-      const timer = setTimeout(() => deadline.abort(), patience);
       try {
-        const answer = await fetch(server + url, {
-          method,
-          headers,
-          body: isForm ? body : method && JSON.stringify(body ?? {}),
-          signal: deadline.signal,
+        const result = await withTimeout(timeout, async (signal) => {
+          const response = await fetch(server + url, {
+            method,
+            headers,
+            body: isForm ? body : method && JSON.stringify(body ?? {}),
+            signal,
+          });
+          if (!response.ok) throw await refusalIn(response);
+          return read(response);
         });
-        if (!answer.ok) throw await refusalIn(answer);
-        const result = await read(answer);
         watch?.();
         return result;
       } catch (cause) {
         const error = cause instanceof Refusal ? cause : new Unreachable();
         watch?.(error);
         throw error;
-      } finally {
-        clearTimeout(timer);
       }
     }
 
@@ -107,15 +131,10 @@ export function overHttp(fetch: Fetch): Connect {
           body,
           idempotencyKey,
           reply: uploadReplySchema,
-          patience: FILE_PATIENCE,
+          patience: FILE_TIMEOUT,
         });
       },
-      download: (url) =>
-        exchange(
-          url,
-          { patience: FILE_PATIENCE },
-          async (answer) => new Uint8Array(await answer.arrayBuffer()),
-        ),
+      download: (url) => exchange(url, { patience: FILE_TIMEOUT }, readBytes),
       imageSource: (url) => ({ uri: server + url, headers: authorization }),
     };
   };
