@@ -1,4 +1,7 @@
-/** The sign-in screen is waiting for its deep link, so the router must not navigate on it too. */
+/** `hostedSignIn` and `useSignInLinks` handle the first, and the console needs a browser. */
+const IGNORED_LINKS = /auth\/callback|\/console\b/;
+
+/** Decides where a deep link navigates. Null stays on the current screen. */
 export function redirectSystemPath({
   path,
   initial,
@@ -6,6 +9,6 @@ export function redirectSystemPath({
   path: string;
   initial: boolean;
 }): string | null {
-  if (!path.includes("auth/callback")) return path;
+  if (!IGNORED_LINKS.test(path)) return path;
   return initial ? "/" : null;
 }

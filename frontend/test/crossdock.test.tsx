@@ -39,7 +39,7 @@ async function readyToShip() {
 test("ship next hands the downloaded label to the system's print dialog, and again on a reprint", async () => {
   const backend = await readyToShip();
   await tap("Ship and print label");
-  const job = ["file:///cache/PAL-1-label.pdf", LABEL];
+  const job = ["file:///cache/session/PAL-1-label.pdf", LABEL];
   expect(printed()).toEqual([job]);
 
   // What iOS answers when the dialog is cancelled.

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { type ReactNode, useEffect } from "react";
+import { STACK_OPTIONS } from "../../src/lib/navigation";
 import { parkedNews } from "../../src/services/stepWords";
 import { usePrompts } from "../../src/store/prompts";
 import { useObserved, useSession } from "../../src/store/session";
@@ -18,7 +19,7 @@ export default function StaffLayout(): ReactNode {
   if (!shift) return null;
   return (
     <ShiftProvider key={shift.profile.get().user.id} shift={shift}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={STACK_OPTIONS} />
     </ShiftProvider>
   );
 }

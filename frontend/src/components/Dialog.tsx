@@ -1,9 +1,14 @@
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, Text, View } from "react-native";
+import { type ReactNode, useLayoutEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, Text, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, font, lift, palette, space } from "../../constants/tokens";
 import { useFocusReturn } from "../hooks/useFocusReturn";
+import { useKeyboardOverlap } from "../hooks/useKeyboard";
+import { useScrollToFocusedInput } from "../hooks/useScrollToFocusedInput";
 import { ButtonRow } from "./Button";
+import { ModalLayer } from "./ModalLayer";
 import { Notice } from "./Notice";
+import { Toast } from "./Toast";
 
 interface DialogProps {
   title: string;
@@ -18,11 +23,24 @@ interface DialogProps {
 /** Stands over everything while it is rendered. */
 export function Dialog({ title, onClose, footer, fault, children }: DialogProps): ReactNode {
   useFocusReturn();
+  const insets = useSafeAreaInsets();
+  const { overlap, onLayout } = useKeyboardOverlap();
+  const scrollProps = useScrollToFocusedInput();
+  const padding = { paddingTop: insets.top, paddingBottom: Math.max(overlap, insets.bottom) };
+  // Otherwise the keyboard keeps typing into a field behind the dialog.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <ModalLayer label={title} onRequestClose={onClose}>
+      <View onLayout={onLayout} style={[styles.scrim, padding]}>
         <View style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <ScrollView
+            {...scrollProps}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
             <Text role="heading" aria-level={2} style={font.heading}>
               {title}
             </Text>
@@ -33,8 +51,10 @@ export function Dialog({ title, onClose, footer, fault, children }: DialogProps)
             <ButtonRow>{footer}</ButtonRow>
           </View>
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+      {/* On a phone a modal is a separate native layer, which covers the root toast. */}
+      {process.env.EXPO_OS !== "web" && <Toast />}
+    </ModalLayer>
   );
 }
 

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { ScrollView } from "react-native-gesture-handler";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, font, palette, space } from "../../constants/tokens";
+import { useKeyboardOverlap } from "../hooks/useKeyboard";
+import { useScrollToFocusedInput } from "../hooks/useScrollToFocusedInput";
 import { goBack } from "../lib/navigation";
 import { GlovedContext } from "../store/target";
 import { IconButton } from "./Button";
@@ -39,10 +41,15 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const isTab = subtitle !== undefined;
+  const insets = useSafeAreaInsets();
+  const { overlap, onLayout } = useKeyboardOverlap();
+  const scrollProps = useScrollToFocusedInput();
+  // The tab bar applies the bottom inset itself.
+  const bottomPadding = { paddingBottom: Math.max(overlap, isTab ? 0 : insets.bottom) };
   return (
     <GlovedContext value={gloved}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
-        <SafeAreaView edges={["top"]} style={!isTab && styles.bar}>
+      <View role="main" onLayout={onLayout} style={styles.screen}>
+        <View style={[!isTab && styles.bar, { paddingTop: insets.top }]}>
           <View style={[styles.titleRow, isTab && styles.largeTitleRow]}>
             {!isTab && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
             <View style={styles.fill}>
@@ -62,13 +69,14 @@ export function Screen({
             </View>
             {tools}
           </View>
-        </SafeAreaView>
+        </View>
         <OfflineBanner />
-        <SafeAreaView edges={isTab || footer ? [] : ["bottom"]} style={styles.fill}>
+        <View style={[styles.fill, !footer && bottomPadding]}>
           {body === "list" ? (
             <View style={[styles.fill, column]}>{children}</View>
           ) : (
             <ScrollView
+              {...scrollProps}
               scrollEnabled={body === "scroll"}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
@@ -76,16 +84,16 @@ export function Screen({
               {children}
             </ScrollView>
           )}
-        </SafeAreaView>
+        </View>
         {!!footer && (
-          <SafeAreaView edges={isTab ? [] : ["bottom"]} style={styles.footer}>
+          <View style={[styles.footer, bottomPadding]}>
             <View style={styles.actions}>
               {!!fault && <Notice tone="bad" message={fault} />}
               {footer}
             </View>
-          </SafeAreaView>
+          </View>
         )}
-      </KeyboardAvoidingView>
+      </View>
     </GlovedContext>
   );
 }

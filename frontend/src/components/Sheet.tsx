@@ -2,10 +2,12 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { BackHandler, StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, corner, font, palette, space } from "../../constants/tokens";
+import { useKeyboardOverlap } from "../hooks/useKeyboard";
 import { IconButton } from "./Button";
 
 const HEIGHTS = ["92%"];
@@ -41,45 +43,50 @@ interface SheetProps {
 /** Rises over a screen while it is rendered. Put it after that screen, not inside it. */
 export function Sheet({ title, onOpened, onClose, children }: SheetProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const { overlap, onLayout } = useKeyboardOverlap();
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (process.env.EXPO_OS !== "android") return;
+    if (process.env.EXPO_OS !== "android" || !isFocused) return;
     return BackHandler.addEventListener("hardwareBackPress", () => (onClose(), true)).remove;
-  }, [onClose]);
+  }, [isFocused, onClose]);
 
   return (
-    <BottomSheet
-      snapPoints={HEIGHTS}
-      topInset={top}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backdropComponent={Scrim}
-      backgroundComponent={null}
-      handleComponent={Grip}
-      onChange={(index) => index === 0 && onOpened?.()}
-      onClose={onClose}
-    >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.sheet, { paddingBottom: bottom }]}
+    <View onLayout={onLayout} style={styles.container}>
+      <BottomSheet
+        snapPoints={HEIGHTS}
+        topInset={top}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        backdropComponent={Scrim}
+        backgroundComponent={null}
+        handleComponent={Grip}
+        onChange={(index) => index === 0 && onOpened?.()}
+        onClose={onClose}
       >
-        <View style={styles.heading}>
-          <Text role="heading" aria-level={2} style={[font.heading, styles.title]}>
-            {title}
-          </Text>
-          <IconButton icon="close-outline" label="Close" onPress={onClose} />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, { paddingBottom: Math.max(overlap, bottom) }]}
+        >
+          <View style={styles.heading}>
+            <Text role="heading" aria-level={2} style={[font.heading, styles.title]}>
+              {title}
+            </Text>
+            <IconButton icon="close-outline" label="Close" onPress={onClose} />
+          </View>
+          {children}
         </View>
-        {children}
-      </View>
-    </BottomSheet>
+      </BottomSheet>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFillObject, pointerEvents: "box-none" },
   scrim: { backgroundColor: palette.scrim },
   top: {
     ...column,

@@ -1,19 +1,12 @@
-import { File, Paths } from "expo-file-system";
+import { SECOND } from "@handtrail/domain";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { writeTemporaryFile } from "./temporaryFiles";
 
-// The system's dialogs send no token, so they are given a downloaded file.
-function cached(name: string, bytes: Uint8Array): string {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(bytes);
-  return file.uri;
-}
-
-/** Opens the system's print dialog. */
+/** Opens the system's print dialog. It sends no token, so it gets a local file and not a URL. */
 export async function printPdf(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   try {
-    await printAsync({ uri: cached(name, bytes) });
+    await printAsync({ uri: writeTemporaryFile(name, bytes) });
   } catch (error) {
     // iOS reports a cancelled dialog as a failure.
     const cancelled =
@@ -28,5 +21,9 @@ export async function handOverFile(
   bytes: Uint8Array<ArrayBuffer>,
   mimeType: string,
 ): Promise<void> {
-  await shareAsync(cached(name, bytes), { mimeType });
+  // shareAsync fails at once if it fails. On iOS it never settles if the chosen target is cancelled.
+  await Promise.race([
+    shareAsync(writeTemporaryFile(name, bytes), { mimeType }),
+    new Promise((resolve) => setTimeout(resolve, SECOND)),
+  ]);
 }

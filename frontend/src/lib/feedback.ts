@@ -19,7 +19,10 @@ const players = new Map<ScanSignal, AudioPlayer>();
 async function play(signal: ScanSignal): Promise<void> {
   if (players.size === 0)
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "mixWithOthers" });
-  const player = players.get(signal) ?? createAudioPlayer(SIGNALS[signal].sound);
+  // By default iOS reactivates the audio session for every sound, blocking the JavaScript thread.
+  const player =
+    players.get(signal) ??
+    createAudioPlayer(SIGNALS[signal].sound, { keepAudioSessionActive: true });
   players.set(signal, player);
   await player.seekTo(0);
   player.play();

@@ -2,16 +2,21 @@ import * as Linking from "expo-linking";
 import * as SecureStore from "expo-secure-store";
 import type { Device, Vault } from "../services/device";
 
-const TOKEN_KEY = "handtrail.session";
+function createVault(key: string): Vault {
+  return {
+    read: () => SecureStore.getItemAsync(key),
+    write: (secret) =>
+      SecureStore.setItemAsync(key, secret, {
+        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      }),
+    clear: () => SecureStore.deleteItemAsync(key),
+  };
+}
 
-export const vault: Vault = {
-  read: () => SecureStore.getItemAsync(TOKEN_KEY),
-  write: (secret) =>
-    SecureStore.setItemAsync(TOKEN_KEY, secret, {
-      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    }),
-  clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
-};
+export const vault = createVault("handtrail.session");
+
+/** Holds the PKCE verifier of the sign-in in progress. */
+export const pendingSignInVault = createVault("handtrail.pendingSignIn");
 
 /** A phone runs one copy of the app, so nothing else changes its storage. */
 export const watchKeys: Device["watchKeys"] = () => () => undefined;

@@ -1,6 +1,7 @@
 import type { Device, Vault } from "../services/device";
 
 const TOKEN_KEY = "handtrail.session";
+const PENDING_SIGN_IN_KEY = "handtrail.pendingSignIn";
 
 export const vault: Vault = {
   read: async () => localStorage.getItem(TOKEN_KEY),
@@ -10,6 +11,12 @@ export const vault: Vault = {
     void navigator.storage?.persist();
   },
   clear: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+export const pendingSignInVault: Vault = {
+  read: async () => sessionStorage.getItem(PENDING_SIGN_IN_KEY),
+  write: async (secret) => sessionStorage.setItem(PENDING_SIGN_IN_KEY, secret),
+  clear: async () => sessionStorage.removeItem(PENDING_SIGN_IN_KEY),
 };
 
 export const watchKeys: Device["watchKeys"] = (listener) => {

@@ -1,7 +1,6 @@
 import type { Profile } from "@handtrail/domain";
 import { useIsFocused } from "@react-navigation/native";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { addNetworkStateListener } from "expo-network";
 import {
   createContext,
   type ReactNode,
@@ -12,6 +11,7 @@ import {
 } from "react";
 import { AppState } from "react-native";
 import { prepareDecoder } from "../lib/decoder";
+import { addNetworkListener } from "../lib/network";
 import type { Shift } from "../services/shift";
 import type { WorkView } from "../services/workView";
 import { useObserved } from "./session";
@@ -33,7 +33,7 @@ export function ShiftProvider({
   const { offline } = useObserved(shift.courier.link);
 
   useEffect(() => {
-    const network = addNetworkStateListener(() => void shift.courier.syncNow());
+    const network = addNetworkListener(() => void shift.courier.syncNow());
     const app = AppState.addEventListener(
       "change",
       (state) => state === "active" && void shift.courier.syncNow(),

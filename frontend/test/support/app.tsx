@@ -1,4 +1,4 @@
-import { useCameraPermissions } from "expo-camera";
+import { Camera } from "expo-camera";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import RootLayout from "../../app/_layout";
 import { AppRoot } from "../../src/components/AppRoot";
@@ -8,10 +8,18 @@ import { Session } from "../../src/services/session";
 // The root layout is the entry point, which hands the app its session.
 jest.mock("../../app/_layout", () => ({ __esModule: true, default: jest.fn() }));
 
+/** A browser and the test renderer accept a string outside <Text>, but a phone does not. */
+function findBareStrings(node) {
+  if (typeof node === "string") return [node];
+  if (!node || node.type === "Text") return [];
+  return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(findBareStrings);
+}
+
 /** Lets promises and the timers of the next moments run. The router turns fake timers on. */
 export async function settle(milliseconds = 100) {
   for (let round = 0; round < 2; round++)
     await act(() => jest.advanceTimersByTimeAsync(milliseconds / 2));
+  expect(findBareStrings(screen.toJSON())).toEqual([]);
 }
 
 /** Starts the whole native app on a `memoryBackend`, signed in if a user is given. */
@@ -20,7 +28,8 @@ export async function launch(
   user?,
   { path = "/", camera = true, server = backend.url, wrapper } = {},
 ) {
-  useCameraPermissions.mockReturnValue([{ granted: camera }, jest.fn(), jest.fn()]);
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: camera });
+  Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: camera });
   if (user) {
     const earlier = new Session(thisDevice, backend.connect, server);
     await earlier.adopt(backend.url, user.token);

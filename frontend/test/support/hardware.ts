@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 /** What the phone's disk and keychain hold. */
 export const disk = new Map();
 export const keychain = new Map();
@@ -7,14 +9,27 @@ const uriOf = (parts) => parts.map((part) => part.uri ?? part).join("/");
 class File {
   constructor(...parts) {
     this.uri = uriOf(parts);
-    this.name = this.uri.split("/").at(-1);
+  }
+  get name() {
+    return this.uri.split("/").at(-1);
   }
   get exists() {
     return disk.has(this.uri);
   }
-  create = () => this.write("");
+  create({ overwrite = false } = {}) {
+    if (this.exists && !overwrite) throw new Error(`File already exists: ${this.uri}`);
+    this.write("");
+  }
+  delete() {
+    if (!disk.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);
+  }
+  move(directory) {
+    const content = disk.get(this.uri);
+    this.delete();
+    this.uri = uriOf([directory, this.name]);
+    this.write(content);
+  }
   write = (content) => void disk.set(this.uri, Buffer.from(content));
-  delete = () => void disk.delete(this.uri);
   text = async () => (await this.bytes()).toString();
   arrayBuffer = () => this.bytes();
   async bytes() {
@@ -30,6 +45,8 @@ class Directory {
   get exists() {
     return this.list().length > 0;
   }
+  create() {}
+  delete = () => this.list().forEach((file) => file.delete());
   list = () =>
     [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new File(uri));
 }
@@ -52,7 +69,12 @@ export const imageManipulator = {
           size = { width: size.width * scale, height: size.height * scale };
           return editor;
         },
-        renderAsync: async () => ({ ...size, saveAsync: async () => photoFile(size) }),
+        renderAsync: async () => ({
+          ...size,
+          saveAsync: async () => photoFile(size),
+          release() {},
+        }),
+        release() {},
       };
       return editor;
     },
@@ -60,7 +82,7 @@ export const imageManipulator = {
 };
 
 export function photoFile(size) {
-  const file = new File(fileSystem.Paths.cache, `${disk.size}.jpg`);
+  const file = new File(fileSystem.Paths.cache, `${randomUUID()}.jpg`);
   file.write(JSON.stringify(size));
   return { ...size, uri: file.uri };
 }

@@ -19,7 +19,20 @@ jest.mock("expo-constants", () => ({
   default: { executionEnvironment: "standalone", expoConfig: require("../../app.json").expo },
 }));
 
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(async () => undefined),
+  selectionAsync: jest.fn(async () => undefined),
+}));
+
+jest.mock("expo-image", () => {
+  const actual = jest.requireActual("expo-image");
+  actual.Image.clearMemoryCache = jest.fn(async () => true);
+  return actual;
+});
+
 jest.mock("expo-audio", () => ({
+  preload: async () => undefined,
   setAudioModeAsync: async () => undefined,
   createAudioPlayer: () => ({ seekTo: async () => undefined, play() {} }),
 }));
@@ -48,7 +61,7 @@ jest.mock("expo-camera", () => {
   const { useImperativeHandle } = require("react");
   const { View } = require("react-native");
   return {
-    useCameraPermissions: jest.fn(),
+    Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
     CameraView({ ref, ...props }) {
       useImperativeHandle(ref, () => ({
         takePictureAsync: async () =>
@@ -62,14 +75,13 @@ jest.mock("expo-camera", () => {
 jest.mock("react-native-signature-canvas", () => {
   const { useImperativeHandle, useRef } = require("react");
   const { View } = require("react-native");
-  return function SignatureCanvas({ ref, onBegin, onEnd, onGetData, onOK }) {
+  return function SignatureCanvas({ ref, onEnd, onGetData, onOK }) {
     const strokes = useRef([]);
     useImperativeHandle(ref, () => ({
       getData: () => onGetData(JSON.stringify(strokes.current)),
       readSignature: () => onOK(`data:image/png;base64,${btoa("ink")}`),
     }));
     function onStroke(points) {
-      onBegin();
       strokes.current.push({ points: Array(points).fill({ x: 1, y: 1 }) });
       onEnd();
     }

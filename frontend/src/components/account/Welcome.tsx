@@ -1,9 +1,11 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from "react-native";
+import { ScrollView, StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import mark from "../../../assets/mark.png";
 import { column, corner, font, palette, space } from "../../../constants/tokens";
+import { useKeyboardOverlap } from "../../hooks/useKeyboard";
+import { useScrollToFocusedInput } from "../../hooks/useScrollToFocusedInput";
 
 /** The frame of the screens that come before sign-in. */
 export function Welcome({
@@ -19,9 +21,11 @@ export function Welcome({
   children?: ReactNode;
 }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
+  const { overlap, onLayout } = useKeyboardOverlap();
+  const scrollProps = useScrollToFocusedInput();
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+    <View role="main" onLayout={onLayout} style={[styles.screen, { paddingBottom: overlap }]}>
+      <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" bounces={false}>
         <View
           style={[styles.band, low && styles.lowBand, { paddingTop: top + (low ? space.lg : 56) }]}
         >
@@ -45,7 +49,7 @@ export function Welcome({
           </View>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

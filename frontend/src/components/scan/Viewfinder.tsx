@@ -1,9 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { CameraView, type CameraViewProps, useCameraPermissions } from "expo-camera";
-import { type ReactNode, type Ref, useEffect, useState } from "react";
-import { AppState, StyleSheet, View } from "react-native";
-import { corner, palette, space } from "../../../constants/tokens";
+import { CameraView, type CameraViewProps } from "expo-camera";
+import { type ReactNode, type Ref, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { corner, palette, space, target } from "../../../constants/tokens";
+import { useCameraPermission } from "../../hooks/useCameraPermission";
+import { useKeyboardTop } from "../../hooks/useKeyboard";
 import { openSystemSettings } from "../../lib/host";
+import { isZebraHandheld } from "../../lib/zebra";
 import { usePrompts } from "../../store/prompts";
 import { IconButton } from "../Button";
 import { Notice } from "../Notice";
@@ -24,23 +27,17 @@ const BROWSER_HELP = {
   confirm: "Try again",
 };
 
-/** The camera with its torch, or why there is none. It runs only while its screen is in front. */
-export function Viewfinder({ height, instead, ...camera }: ViewfinderProps): ReactNode {
-  const [permission, request, check] = useCameraPermissions({ request: true });
+function CameraPreview({ height, instead, ...camera }: ViewfinderProps): ReactNode {
+  const { isGranted, requestPermission } = useCameraPermission();
   const [torch, setTorch] = useState(false);
   const [broken, setBroken] = useState(false);
   const focused = useIsFocused();
+  const isKeyboardOpen = useKeyboardTop() !== undefined;
   const { ask } = usePrompts();
-  useEffect(() => {
-    const returning = AppState.addEventListener(
-      "change",
-      (state) => state === "active" && void check(),
-    );
-    return () => returning.remove();
-  }, [check]);
 
-  if (permission && !permission.granted) {
-    const onPress = openSystemSettings ?? (async () => (await ask(BROWSER_HELP)) && request());
+  if (isGranted === false) {
+    const onPress =
+      openSystemSettings ?? (async () => (await ask(BROWSER_HELP)) && requestPermission());
     return (
       <Notice
         tone="info"
@@ -60,9 +57,11 @@ export function Viewfinder({ height, instead, ...camera }: ViewfinderProps): Rea
       />
     );
   }
+  // On a small phone, a full-height preview pushes the number field behind the keyboard.
+  const isCollapsed = isKeyboardOpen && !!camera.onBarcodeScanned;
   return (
-    <View style={[styles.finder, { height }]}>
-      {permission && focused && (
+    <View style={[styles.finder, { height: isCollapsed ? target.glove : height }]}>
+      {isGranted && focused && (
         <CameraView
           facing="back"
           enableTorch={torch}
@@ -81,6 +80,21 @@ export function Viewfinder({ height, instead, ...camera }: ViewfinderProps): Rea
         />
       </View>
     </View>
+  );
+}
+
+/** The camera with its torch, or why there is none. It runs only while its screen is in front. */
+export function Viewfinder(props: ViewfinderProps): ReactNode {
+  // A running camera can block the built-in imager, so on a Zebra camera scanning is opt-in.
+  const [usesImager, setUsesImager] = useState(!!props.onBarcodeScanned && isZebraHandheld());
+  if (!usesImager) return <CameraPreview {...props} />;
+  return (
+    <Notice
+      tone="info"
+      icon="barcode-outline"
+      message="Press the scan button."
+      action={{ label: "Use camera", onPress: () => setUsesImager(false) }}
+    />
   );
 }
 

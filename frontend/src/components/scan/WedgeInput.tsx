@@ -3,11 +3,13 @@ import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, TextInput } from "react-native";
 import { holdFocus, TAB_MOVES_FOCUS } from "../../lib/wedgeFocus";
+import { isZebraHandheld } from "../../lib/zebra";
 import { SCAN_END } from "../../services/burst";
 
 /** Keys that no Enter or Tab follows within this time were no scan. */
 const QUIET = 2 * SECOND;
 const LONGEST_KEY_GAP = SECOND / 5;
+const MIN_SCAN_LENGTH = 4;
 
 /** Only the screen in front has one. */
 let listening: { input: TextInput; unread(): string; onRest?(): void } | undefined;
@@ -42,13 +44,14 @@ interface WedgeProps {
 function Listener({ onScan }: WedgeProps): ReactNode {
   const input = useRef<TextInput>(null);
   const typed = useRef({ text: "", taken: 0 });
+  const hasNativeFocus = useRef(false);
   const clearing = useRef<ReturnType<typeof setTimeout>>(undefined);
   const unread = (): string => typed.current.text.slice(typed.current.taken);
 
   useEffect(() => {
     if (!input.current) return;
     const own = (listening = { input: input.current, unread });
-    const release = holdFocus(own.input);
+    const release = holdFocus(own.input, () => hasNativeFocus.current);
     return () => {
       release();
       clearTimeout(clearing.current);
@@ -69,6 +72,20 @@ function Listener({ onScan }: WedgeProps): ReactNode {
     const scans = unread().split(SCAN_END);
     take(scans.slice(0, -1), scans.at(-1));
     clearTimeout(clearing.current);
+    const arrivedAtOnce = unread().length >= MIN_SCAN_LENGTH && text === before + unread();
+    if (arrivedAtOnce && isZebraHandheld()) scheduleUnterminatedScan();
+    else scheduleClear();
+  }
+
+  /** Zebra's default DataWedge profile inserts a scan as one string, with no Enter or Tab. */
+  function scheduleUnterminatedScan(): void {
+    clearing.current = setTimeout(() => {
+      take([unread()]);
+      scheduleClear();
+    }, LONGEST_KEY_GAP);
+  }
+
+  function scheduleClear(): void {
     clearing.current = setTimeout(() => {
       // A second wait lets in the keys that queued up while the app was busy.
       clearing.current = setTimeout(() => {
@@ -76,6 +93,14 @@ function Listener({ onScan }: WedgeProps): ReactNode {
         typed.current = { text: "", taken: 0 };
       }, LONGEST_KEY_GAP);
     }, QUIET);
+  }
+
+  function handleBlur(): void {
+    hasNativeFocus.current = false;
+    const endedByTab = TAB_MOVES_FOCUS && /\d/.test(unread());
+    // The Tab has focused the next control, which would receive the next scan.
+    if (endedByTab) input.current?.focus();
+    take(endedByTab ? [unread()] : []);
   }
 
   return (
@@ -87,9 +112,12 @@ function Listener({ onScan }: WedgeProps): ReactNode {
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
+      // Turns off smart punctuation on iOS, which rewrites hyphens and quotes.
+      keyboardType="ascii-capable"
       caretHidden
       onChangeText={follow}
-      onBlur={() => take(TAB_MOVES_FOCUS && /\d/.test(unread()) ? [unread()] : [])}
+      onFocus={() => (hasNativeFocus.current = true)}
+      onBlur={handleBlur}
       onKeyPress={(event) => {
         if (event.nativeEvent.key !== "Tab" || !unread()) return;
         event.preventDefault();
