@@ -11,6 +11,9 @@ import { IconButton } from "./Button";
 import { Notice } from "./Notice";
 import { OfflineBanner } from "./OfflineBanner";
 
+/** The header does not scroll, so at the largest text sizes it would crowd out the content. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 interface ScreenProps {
   title: string;
   /** Makes this a tab's own screen: a large title over this line, and no way back. */
@@ -57,12 +60,17 @@ export function Screen({
                 role="heading"
                 aria-level={1}
                 numberOfLines={2}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
                 style={isTab ? font.title : font.heading}
               >
                 {title}
               </Text>
               {isTab && (
-                <Text style={font.line} numberOfLines={2}>
+                <Text
+                  style={font.line}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
                   {subtitle}
                 </Text>
               )}
