@@ -2,6 +2,7 @@ import type { Seal } from "@handtrail/domain";
 import type { Sql } from "../db/database";
 import type { EventPlace } from "./chain";
 import { atOneMoment, dossierFaults, readDossiers, readImageFiles } from "./dossier";
+import { describeRemovedEvent } from "./historyCheck";
 import { MerkleTree } from "./merkle";
 import { caughtBreak, type KeptCompany, everyCompany, type Notary } from "./notary";
 import { companiesLostFrom } from "./outsideCopy";
@@ -98,7 +99,7 @@ class CompanyAudit {
       if (!inPlace || new MerkleTree(leaves.map(({ hash }) => hash)).root !== root)
         this.blame(`The events listed under seal ${number} are not the ones that it sealed.`);
       for (const { packageId, seq } of leaves.filter(({ missing }) => missing))
-        this.blame(`Package ${packageId}: Event ${seq} is in seal ${number}, but was removed.`);
+        this.blame(`Package ${packageId}: ${describeRemovedEvent(seq, number)}`);
       this.tally.seals++;
       this.listener.progress?.(this.tally);
     }

@@ -33,6 +33,13 @@ export function proofFaults(
   return faults;
 }
 
+function findUnreferencedImageFaults({ events, images }: CustodyBundle): string[] {
+  const referencedDigests = new Set(events.map((entry) => keptDetails(entry).imageSha256));
+  return Object.keys(images)
+    .filter((digest) => !referencedDigests.has(digest))
+    .map((digest) => `Image ${digest} belongs to no event.`);
+}
+
 /** All that is wrong with a bundle, for someone who trusts one public key and nothing else. */
 export function bundleFaults(bundle: CustodyBundle, publicKey: string): string[] {
   if (bundle.publicKey !== publicKey)
@@ -49,6 +56,7 @@ export function bundleFaults(bundle: CustodyBundle, publicKey: string): string[]
         return typeof image === "string" ? hash("sha256", Buffer.from(image, "base64")) : undefined;
       },
     }),
+    ...findUnreferencedImageFaults(bundle),
     ...proofFaults(bundle, publicKey),
   ];
 }

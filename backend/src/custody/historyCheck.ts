@@ -62,3 +62,7 @@ export function historyFaults<Link extends ChainedEvent>(evidence: Evidence<Link
   if (atOdds.length > 0) faults.push(`Its record and its events differ in ${atOdds.join(", ")}.`);
   return faults;
 }
+
+export function describeRemovedEvent(seq: number, sealNumber: number): string {
+  return `Event ${seq} is in seal ${sealNumber}, but was removed.`;
+}

@@ -43,7 +43,13 @@ export async function changeKey(
   if (formerKey === presentKey) refuse("same_key", "SECRET_KEY is still the old one. Set the new.");
   await whileSealing(notary, companyId, async (tx) => {
     const outside = await readOutsideCopy(notary, companyId);
-    const latest = await latestSeal(tx, companyId, outside, [formerKey, presentKey]);
+    const trustedKeys = [formerKey, presentKey];
+    if (outside && !trustedKeys.includes(outside.publicKey)) {
+      throw new BrokenCustody(
+        `Seal ${outside.number} was not signed with the given former key. Check FORMER_SECRET_KEY or --former-key.`,
+      );
+    }
+    const latest = await latestSeal(tx, companyId, outside, trustedKeys);
     const at = notary.clock().toISOString();
     const change = { type: "key_changed", at, formerKey, secretLost } as const;
     await recordIntervention(notary, tx, companyId, latest, change);

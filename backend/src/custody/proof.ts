@@ -1,10 +1,17 @@
 import { hash } from "node:crypto";
-import { type CustodyBundle, found, type Inclusion, type Seal } from "@handtrail/domain";
+import {
+  type CustodyBundle,
+  found,
+  type Inclusion,
+  type Parcel,
+  type Seal,
+} from "@handtrail/domain";
 import type { Caller } from "../auth/caller";
 import type { Sql } from "../db/database";
 import { readParcel } from "../packages/detail";
 import { atOneMoment, dossierFaults, imageIdOf, readDossiers, readImageFiles } from "./dossier";
 import { proofFaults } from "./bundleCheck";
+import { describeRemovedEvent } from "./historyCheck";
 import type { StoredEvent } from "./historySql";
 import { MerkleTree } from "./merkle";
 import { BrokenCustody, caughtBreak, type Notary } from "./notary";
@@ -39,12 +46,27 @@ async function sealsOver(
   return sealsNumbered(notary.db, companyId, [...numbers, latest.number]);
 }
 
+/** Detects sealed events beyond `eventCount`. If their leaves were deleted too, only the audit does. */
+async function findTruncationFaults(
+  tx: Sql,
+  { companyId, id, eventCount }: Parcel,
+): Promise<string[]> {
+  const leaves = await tx.rows<{ seq: number; seal: number }>(
+    "SELECT seq, seal FROM seal_leaves WHERE company_id = $1 AND package_id = $2 AND seq > $3",
+    [companyId, id, eventCount],
+  );
+  return leaves.map(({ seq, seal }) => describeRemovedEvent(seq, seal));
+}
+
 export async function gatherProof(notary: Notary, caller: Caller, id: string): Promise<Proof> {
   const { db, keys, media, clock } = notary;
   const company = { id: caller.company.id, name: caller.company.name };
   const { id: packageId } = await readParcel(db, caller, id);
-  const dossiers = await atOneMoment(db, (tx) => readDossiers(tx, company.id, [packageId]));
-  const dossier = found(dossiers.get(packageId), "package");
+  const { dossier, truncationFaults } = await atOneMoment(db, async (tx) => {
+    const dossiers = await readDossiers(tx, company.id, [packageId]);
+    const dossier = found(dossiers.get(packageId), "package");
+    return { dossier, truncationFaults: await findTruncationFaults(tx, dossier.parcel) };
+  });
   const files = await readImageFiles(media, dossier);
 
   const line = await sealsOver(notary, company.id, dossier.history).catch(caughtBreak);
@@ -68,6 +90,7 @@ export async function gatherProof(notary: Notary, caller: Caller, id: string): P
     line instanceof BrokenCustody
       ? [line.message]
       : [
+          ...truncationFaults,
           ...dossierFaults(keys, dossier, files, seals.at(-1)?.number ?? 0),
           ...proofFaults({ company, events, seals }, publicKey),
         ];

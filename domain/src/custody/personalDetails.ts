@@ -1,3 +1,4 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js";
 import type { EventDetails, EventType } from "../packages/event";
 import type { Parcel } from "../packages/parcel";
 import { foldName } from "../words";
@@ -42,12 +43,24 @@ export interface Person {
   hasNamesake(parcel: Parcel): boolean;
 }
 
+/** Ignores case, accents and word order. */
+export function isSameName(first: string, second: string): boolean {
+  return wordsIn(first).sort().join(" ") === wordsIn(second).sort().join(" ");
+}
+
+/** Returns the formats in which staff commonly type the E.164 number `phone`. */
+export function listPhoneFormats(phone: string): string[] {
+  const parsed = parsePhoneNumberFromString(phone);
+  if (!parsed) return [phone];
+  const national = parsed.formatNational();
+  return [phone, parsed.formatInternational(), national, national.replace(/\D/g, "")];
+}
+
 /** The runs of words that point to a person. A name of one word could be anybody, or anything. */
 export function marksOf({ names, contacts }: Pick<Person, "names" | "contacts">): string[] {
-  const marks = [
-    ...names.map((name) => wordsIn(name)).filter((words) => words.length > 1),
-    ...contacts.map((contact) => wordsIn(contact)),
-  ];
+  const fullNames = names.map((name) => wordsIn(name)).filter((words) => words.length > 1);
+  const surnameFirst = fullNames.map((words) => [...words.slice(-1), ...words.slice(0, -1)]);
+  const marks = [...fullNames, ...surnameFirst, ...contacts.map((contact) => wordsIn(contact))];
   return [...new Set(marks.map((words) => words.join(" ")))];
 }
 
@@ -61,9 +74,11 @@ export function detailsOfPerson(person: Person): Sieve {
     const lastRecipient = history
       .flatMap(({ event }) => (event.applied && event.recipientEmployeeId) || [])
       .pop();
+    // An open parcel from a desk pickup has no recipient yet, and its photos are still needed.
+    const ownerId = parcel.finishedAt ? lastRecipient : parcel.recipientEmployeeId;
     const owns = parcel.orderId
       ? orderIds.includes(parcel.orderId)
-      : !!employeeId && lastRecipient === employeeId;
+      : !!employeeId && ownerId === employeeId;
     const involved = history.some(({ event }) => event.recipientEmployeeId === employeeId);
     const names = person.hasNamesake(parcel) ? [] : person.names;
     const marks = marksOf({ names, contacts });

@@ -4,9 +4,10 @@ import {
   erasureObstacle,
   type ErasurePlan,
   type ErasureTally,
-  foldName,
   found,
+  isSameName,
   LIMITS,
+  listPhoneFormats,
   marksOf,
   refuse,
 } from "@handtrail/domain";
@@ -17,7 +18,7 @@ import type { Sql } from "../../db/database";
 import { findEmployee } from "../../directory/employeeSql";
 import { writing } from "../../sync/writePath";
 import {
-  hasNamesake,
+  listUniqueNames,
   openParcelsOf,
   ordersOfCustomer,
   parcelsEverFor,
@@ -38,6 +39,8 @@ async function erasing(
     const at = clock();
     const erasure = new Erasure(tx, { companyId, keys, at, cause: "request", admin: user });
     await work(tx, erasure);
+    // The filters of an unused export link can contain the person's name.
+    await tx.rows("DELETE FROM export_links WHERE company_id = $1", [companyId]);
     const summary = `Erased the personal data of one ${kind}`;
     await writeAdminLog(tx, { companyId, userId: user.id, at, summary });
     return erasure;
@@ -62,8 +65,8 @@ export function eraseEmployee(context: Context, caller: Caller, id: string): Pro
   return erasing(context, caller, "employee", async (tx, erasure) => {
     const employee = found(await findEmployee(tx, companyId, id, "FOR NO KEY UPDATE"), "employee");
     requireNoneOpen("employee", await openParcelsOf(tx, companyId, id));
-    const shared = await hasNamesake(tx, employee);
-    const known = { names: [employee.name], contacts: employee.email ? [employee.email] : [] };
+    const names = await listUniqueNames(tx, employee);
+    const known = { names, contacts: employee.email ? [employee.email] : [] };
     const mentions = await parcelsMentioning(tx, companyId, marksOf(known));
     await erasure.fromParcels(
       [...(await parcelsEverFor(tx, companyId, id)), ...mentions.keys()],
@@ -72,7 +75,7 @@ export function eraseEmployee(context: Context, caller: Caller, id: string): Pro
         employeeId: id,
         orderIds: [],
         // At the counter, a name is a customer's.
-        hasNamesake: (parcel) => shared || parcel.module === "click_collect",
+        hasNamesake: (parcel) => parcel.module === "click_collect",
       }),
     );
     await erasure.fromEmployees([employee]);
@@ -104,11 +107,11 @@ export function eraseCustomer(
     requireNoneOpen("customer", open);
 
     const orderIds = orders.map(({ id }) => id);
+    const emails = orders.flatMap(({ customerEmail }) => customerEmail ?? []);
+    const phones = orders.flatMap(({ customerPhone }) => customerPhone ?? []);
     const known = {
-      names: [...new Set(orders.map(({ customerName }) => foldName(customerName)))],
-      contacts: [
-        ...new Set(orders.flatMap((it) => [it.customerEmail ?? [], it.customerPhone ?? []].flat())),
-      ],
+      names: [...new Set(orders.map(({ customerName }) => customerName))],
+      contacts: [...new Set([...emails, ...phones.flatMap(listPhoneFormats)])],
     };
     const mentions = await parcelsMentioning(tx, companyId, marksOf(known));
     await erasure.fromOrders(orders);
@@ -118,7 +121,8 @@ export function eraseCustomer(
         ...known,
         orderIds,
         hasNamesake: ({ id, module }) =>
-          module !== "click_collect" || known.names.includes(foldName(mentions.get(id) ?? "")),
+          module !== "click_collect" ||
+          known.names.some((name) => isSameName(name, mentions.get(id) ?? "")),
       }),
     );
   });

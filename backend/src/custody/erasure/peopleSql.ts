@@ -1,7 +1,7 @@
 import {
   type Employee,
-  foldName,
   found,
+  isSameName,
   type Order,
   type Page,
   type searchQuerySchema,
@@ -65,7 +65,7 @@ export async function parcelsMentioning(
   return customers;
 }
 
-export async function hasNamesake(sql: Sql, { companyId, id, name }: Employee): Promise<boolean> {
+async function hasNamesake(sql: Sql, { companyId, id }: Employee, name: string): Promise<boolean> {
   const { bind, values } = new Bindings();
   const names = await column(
     sql,
@@ -73,7 +73,21 @@ export async function hasNamesake(sql: Sql, { companyId, id, name }: Employee): 
        AND ${holdsWords("search_text", searchWords(name), bind)}`,
     values,
   );
-  return names.some((other) => foldName(other) === foldName(name));
+  return names.some((other) => isSameName(other, name));
+}
+
+/** Returns the employee's current and former names, except those that another employee has. */
+export async function listUniqueNames(sql: Sql, employee: Employee): Promise<string[]> {
+  const loggedNames = await column(
+    sql,
+    `SELECT subject_name AS value FROM admin_log
+     WHERE company_id = $1 AND subject_id = $2 AND subject_name IS NOT NULL`,
+    [employee.companyId, employee.id],
+  );
+  const uniqueNames: string[] = [];
+  for (const name of new Set([employee.name, ...loggedNames]))
+    if (!(await hasNamesake(sql, employee, name))) uniqueNames.push(name);
+  return uniqueNames;
 }
 
 /** An order, followed by the others that have its email address or phone number. */
