@@ -1,10 +1,16 @@
 import {
+  type Employee,
+  employeeSchema,
   type ErasableKind,
   type ErasurePlan,
   erasurePlanSchema,
   type ErasureTally,
   erasureTallySchema,
   MINUTE,
+  type Order,
+  orderSchema,
+  type Page,
+  pageOf,
   type Sealing,
   sealingSchema,
 } from "@handtrail/domain";
@@ -23,6 +29,16 @@ function erasurePath(kind: ErasableKind, id: string): string {
 }
 
 export const erasureCalls = {
+  searchOrders: (query: string, cursor?: string): Endpoint<Page<Order>> => ({
+    path: "/custody/orders",
+    query: { query, cursor },
+    reply: pageOf(orderSchema),
+  }),
+  searchEmployees: (query: string, cursor?: string): Endpoint<Page<Employee>> => ({
+    path: "/custody/employees",
+    query: { query, cursor },
+    reply: pageOf(employeeSchema),
+  }),
   plan: (kind: ErasableKind, id: string): Endpoint<ErasurePlan> => ({
     path: erasurePath(kind, id),
     reply: erasurePlanSchema,

@@ -1,0 +1,1 @@
+export { CustodyPage as default } from "../../../src/components/console/custody/CustodyPage";
