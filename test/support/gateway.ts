@@ -34,6 +34,7 @@ export async function startGateway() {
       gateway.calls
         .filter(({ fields, status }) => fields.to === phone && status < 300)
         .map(({ fields }) => fields.text),
+    closeConnections: () => http.closeAllConnections(),
     stop: () => new Promise((resolve) => http.close(resolve).closeAllConnections()),
   };
   return gateway;

@@ -27,18 +27,27 @@ export async function startMailbox() {
           Object.assign(new Error("Refused"), { responseCode: mailbox.refuseWith }),
       ),
     onData: (stream, _session, done) =>
-      simpleParser(stream, { keepCidLinks: true }).then((mail) => {
+      simpleParser(stream, { keepCidLinks: true }).then(async (mail) => {
         mails.push(mail);
+        await mailbox.beforeReply?.();
         done();
       }, done),
   });
   // A sender that is killed resets its connection.
   smtp.on("error", () => undefined);
+  const sockets = new Set();
+  smtp.server.on("connection", (socket) => {
+    sockets.add(socket);
+    socket.on("close", () => sockets.delete(socket));
+  });
   await once(smtp.listen(0, "127.0.0.1"), "listening");
 
   const mailbox = {
     url: `smtp://127.0.0.1:${smtp.server.address().port}`,
     refuseWith: undefined,
+    /** If set, awaited after a mail is stored and before the reply to DATA. */
+    beforeReply: undefined,
+    closeConnections: () => sockets.forEach((socket) => socket.destroy()),
     to: (address) => mails.filter((mail) => mail.to.text === address),
     /** The next unread mail to an address. */
     async next(address) {

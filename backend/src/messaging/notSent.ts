@@ -9,12 +9,9 @@ export class NotSent extends Error {
     readonly passing: boolean,
     /** The system's name for the fault, such as ECONNREFUSED, for the log. */
     readonly code?: string,
+    /** The connection timed out or closed during the transfer, so a retry can send a duplicate. */
+    readonly possiblyDelivered = false,
   ) {
     super(message);
-  }
-
-  /** After a time-out, the other server may have taken the message all the same. */
-  get inDoubt(): boolean {
-    return this.code === "ETIMEDOUT";
   }
 }

@@ -3,6 +3,8 @@ import { faultCode } from "../db/faults";
 import type { Settings } from "../settings";
 import { NotSent } from "./notSent";
 
+const CONNECTION_CLOSED_CODES = ["UND_ERR_SOCKET", "ECONNRESET"];
+
 export interface Texter {
   /** Resolves once the gateway has accepted the text, or throws `NotSent`. */
   send(to: string, text: string): Promise<void>;
@@ -33,10 +35,13 @@ function requestFor(address: string, settings: Settings, fields: Record<string, 
   }
 }
 
-function unanswered(error: Error): never {
+function throwFetchError(error: Error): never {
   if (error.name === "TimeoutError")
-    throw new NotSent("The SMS gateway did not answer in time.", true, "ETIMEDOUT");
-  throw new NotSent("The SMS gateway could not be reached.", true, faultCode(error.cause));
+    throw new NotSent("The SMS gateway did not answer in time.", true, "ETIMEDOUT", true);
+  const code = faultCode(error.cause);
+  if (CONNECTION_CLOSED_CODES.includes(code))
+    throw new NotSent("The SMS gateway did not confirm the message.", true, code, true);
+  throw new NotSent("The SMS gateway could not be reached.", true, code);
 }
 
 /** Sends through whatever HTTP gateway the operator names. Null if they name none. */
@@ -50,7 +55,7 @@ export function gatewayTexter(settings: Settings): Texter | null {
         // A redirect would hand the codes to another host, or end at a login page that says 200.
         redirect: "manual",
         signal: AbortSignal.timeout(SMS_TIMEOUT_SECONDS * SECOND),
-      }).catch(unanswered);
+      }).catch(throwFetchError);
       await body?.cancel().catch(() => undefined);
       if (ok) return;
       const passing = status >= 500 || status === 408 || status === 429;

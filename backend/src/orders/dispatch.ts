@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import {
   type Channel,
   DAY,
@@ -32,6 +33,8 @@ const FIRST_RETRY = 15 * SECOND;
 /** With the queue's growing pauses, these span about three and a half hours. */
 const RETRIES = 10;
 const REMINDER_LEAD = 3 * DAY;
+/** How long one channel's result waits for the other's, so that one event can list both. */
+const CHANNEL_GRACE_PERIOD = 3 * SECOND;
 
 interface Standing {
   order: Order;
@@ -148,10 +151,24 @@ export async function runDispatch(
       message: { ...(await storeOf(tx, order)), order, deadline, encryptedCodes },
     };
   });
-  const results = await Promise.all(
-    channels.map((channel) => sendMessage(context, channel, message, lastTry)),
+  const unsavedResults: SendResult[] = [];
+  function saveResults(): Promise<boolean> {
+    const results = unsavedResults.splice(0);
+    return writing(db, (tx) => conclude(context, tx, dispatch, results));
+  }
+
+  const sends = channels.map(async (channel) => {
+    unsavedResults.push(await sendMessage(context, channel, message, lastTry));
+  });
+  const allFinished = Promise.all(sends);
+  const gracePeriodEnded = Promise.race(sends).then(() =>
+    sleep(CHANNEL_GRACE_PERIOD, undefined, { ref: false }),
   );
-  return writing(db, (tx) => conclude(context, tx, dispatch, results));
+  await Promise.race([allFinished, gracePeriodEnded]);
+  // Codes that one channel has delivered must become valid while the other is still blocked.
+  if (unsavedResults.length < channels.length) await saveResults();
+  await allFinished;
+  return saveResults();
 }
 
 /** Retries a notice's messages, or sends its reminder. */

@@ -58,10 +58,10 @@ export async function sendMessage(
     const {
       message: reason,
       passing,
-      inDoubt,
+      possiblyDelivered,
     } = error instanceof NotSent ? error : new NotSent("The message could not be made.", true);
     // Codes had better arrive twice than never. For a reminder it is the other way round.
-    const again = passing && !lastTry && (!inDoubt || message.encryptedCodes);
+    const again = passing && !lastTry && (!possiblyDelivered || message.encryptedCodes);
     return { channel, status: again ? "queued" : "failed", reason };
   }
 }

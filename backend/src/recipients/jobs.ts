@@ -20,8 +20,8 @@ async function writeTo({ db, mailer, clock, log }: Context, reader: Reader): Pro
   } catch (error) {
     if (!(error instanceof NotSent)) throw error;
     log.warn({ ...reader, reason: error.message }, "a recipient's mail was not sent");
-    // The claim lapses, and the news is due again.
-    if (error.passing) return;
+    // Keeping the rows retries the mail when the claim expires.
+    if (error.passing && !error.possiblyDelivered) return;
   }
   if (claimed.length > 0) await dropNews(db, reader, now);
 }
