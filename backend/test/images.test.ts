@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { photo, signature } from "../../test/support/images";
 import { ok } from "../../test/support/staff";
 import { useServer } from "../../test/support/useServer";
+import { imagesOf, mediaKeyOf } from "../src/media/imageSql";
 
 const server = await useServer();
 const { clerk } = await server.company();
@@ -52,4 +53,13 @@ test("a package takes five photos, however many arrive at once, and a repeat cou
   expect(answers.filter(({ body }) => body.code === "too_many_photos")).toHaveLength(3);
   const { photos, version } = await ok(clerk.get(`/packages/${parcel.id}`));
   expect([photos.length, version]).toEqual([5, 1]);
+});
+
+test("an image whose file is missing returns 404", async () => {
+  const parcel = await clerk.receive();
+  const { url } = await ok(upload(parcel, await photo()));
+  const [image] = await imagesOf(server.context.db, parcel.companyId, [parcel.id]);
+  await server.context.media.remove(mediaKeyOf(image));
+
+  expect((await clerk.get(url)).status).toBe(404);
 });

@@ -93,3 +93,12 @@ test("cartons keep one timeline, on to another master or into the mailroom, and 
   expect(await fates(master)).toEqual(["arrived", "arrived"]);
   expect((await manifest()).equals(printed)).toBe(true);
 });
+
+test("a master cannot be shipped to a deleted site", async () => {
+  const site = await acme.addSite("Former depot");
+  await ok(acme.admin.delete(`/sites/${site.id}`));
+  const master = await dan.loadAndClose(cartonNumbers(1));
+
+  expect((await dan.label(master, { destinationSiteId: site.id })).status).toBe(404);
+  expect((await dan.read(master)).status).toBe("closed");
+});

@@ -1,7 +1,9 @@
-import { found, type Master, type NextLeg, ssccFor } from "@handtrail/domain";
+import { found, type Master, type NextLeg, refuseField, ssccFor } from "@handtrail/domain";
 import type { Caller } from "../auth/caller";
+import { getSite } from "../company/sites";
 import type { Context } from "../context";
 import type { Sql } from "../db/database";
+import { findUnprintableCharacters } from "../pdf/document";
 import { perform, writing } from "../sync/writePath";
 import { keepConsignor } from "./consignors";
 import { masterById } from "./masterSql";
@@ -25,6 +27,21 @@ async function allocateSscc(tx: Sql, { company }: Caller): Promise<string | unde
   }
 }
 
+/** Shipping is irreversible, so a deleted site or an unprintable address is rejected first. */
+async function validateDestination(tx: Sql, companyId: string, leg: NextLeg): Promise<void> {
+  if (leg.destinationSiteId) {
+    await getSite(tx, companyId, leg.destinationSiteId);
+    return;
+  }
+  const [unprintable] = findUnprintableCharacters(leg.destination ?? "");
+  if (unprintable) {
+    refuseField(
+      "destination",
+      `The label cannot print "${unprintable}". Write the address in Latin, Greek or Cyrillic letters.`,
+    );
+  }
+}
+
 /** Ships a closed master and fixes what its label says. One that has shipped is left as it is. */
 export function shipMaster(
   context: Pick<Context, "db" | "clock" | "keys">,
@@ -35,6 +52,7 @@ export function shipMaster(
 ): Promise<Master> {
   return writing(context.db, async (tx) => {
     const { status } = await masterById(tx, caller.company.id, masterId, "FOR NO KEY UPDATE");
+    if (status === "closed") await validateDestination(tx, caller.company.id, leg);
     const sscc = status === "closed" ? await allocateSscc(tx, caller) : undefined;
     const { masters } = await perform(context, tx, caller, {
       id: actionId,

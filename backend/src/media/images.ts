@@ -19,6 +19,7 @@ import { outboxActor } from "../sync/actor";
 import { applyOne, writing } from "../sync/writePath";
 import { cleanImage } from "./cleanImage";
 import { findImage, insertImages, mediaKeyOf, type StoredImage } from "./imageSql";
+import { unlessMissing } from "./mediaStore";
 
 const EVENT_OF_IMAGE = prepared(
   "SELECT FROM events WHERE company_id = $1 AND package_id = $2 AND action_id = $3 AND type = $4",
@@ -93,12 +94,14 @@ export async function addImage(
 }
 
 export async function readImage(
-  { db, media }: Context,
+  { db, media, log }: Context,
   caller: Caller,
   id: string,
 ): Promise<{ type: string; bytes: Buffer }> {
   const image = found(await findImage(db, caller.company.id, id), "image");
   await readParcel(db, caller, image.packageId);
   const key = mediaKeyOf(image);
-  return { type: extname(key), bytes: await media.read(key) };
+  const bytes = await media.read(key).catch(unlessMissing);
+  if (!bytes) log.error({ mediaKey: key }, "image file is missing from MEDIA_DIR");
+  return { type: extname(key), bytes: found(bytes, "image") };
 }

@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { buffer } from "node:stream/consumers";
 import { palette } from "@handtrail/domain";
 import type { Response } from "express";
-import { create as parseFont } from "fontkit";
+import { create as parseFont, type Font } from "fontkit";
 import PDFDocument from "pdfkit";
 
 declare global {
@@ -11,7 +11,7 @@ declare global {
   namespace PDFKit.Mixins {
     // pdfkit takes a parsed font, which its published types leave out.
     interface PDFFont {
-      registerFont(name: string, font: ReturnType<typeof parseFont>): this;
+      registerFont(name: string, font: Font): this;
     }
   }
 }
@@ -26,14 +26,24 @@ export interface Box {
   height: number;
 }
 
-const openFont = (file: string): ReturnType<typeof parseFont> =>
-  parseFont(
-    readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${file}.ttf`)),
-  );
+function openFont(name: string): Font {
+  const path = createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+  const font = parseFont(readFileSync(path));
+  if ("fonts" in font) throw new Error(`Expected a single font in ${path}, found a collection.`);
+  return font;
+}
 
 // Parsing a font is most of the cost of a small PDF, so every document shares these.
 const FONTS = { regular: openFont("DejaVuSans"), bold: openFont("DejaVuSans-Bold") };
 export type FontName = keyof typeof FONTS;
+
+/** Returns the distinct characters of `text` that have no glyph in one of the fonts. */
+export function findUnprintableCharacters(text: string): string[] {
+  const visibleCharacters = new Set(text.replace(/[\s\p{Cf}]/gu, ""));
+  return [...visibleCharacters].filter((character) =>
+    Object.values(FONTS).some((font) => !font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)),
+  );
+}
 
 interface PdfSetup {
   title: string;
