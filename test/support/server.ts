@@ -12,7 +12,7 @@ import { createLog } from "../../backend/src/log";
 import { listen } from "../../backend/src/server";
 import { readSettings, settingsSchema } from "../../backend/src/settings";
 import { dropDatabase, ensureDatabase } from "../../dev/postgres";
-import { startMailbox } from "./mailbox";
+import { eventually, startMailbox } from "./mailbox";
 import { apiClient, foundCompany } from "./staff";
 
 export async function freePort() {
@@ -70,6 +70,12 @@ export async function startServer({ webRoot, env: extraEnv = {} } = {}) {
         [new Date(context.clock().getTime() + within)],
       );
       await runOnce({ ...workerOptions(context), concurrency: 1 });
+      // runOnce can return before the last job's result is saved.
+      const lockedJobsQuery = "SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL";
+      await eventually(
+        async () => (await context.db.rows(lockedJobsQuery)).length === 0,
+        "all jobs to be unlocked",
+      );
     },
     async restart() {
       await listening.stop();

@@ -46,5 +46,8 @@ export function startJobs(context: Context): Promise<Running> {
       ? [{ task: name, match: schedule, options: { maxAttempts: 1, backfillPeriod: 0 } }]
       : [],
   );
+  // graphile-worker does not await the query that saves a job's result. Without this listener, a
+  // database outage at that moment terminates the process.
+  process.on("unhandledRejection", (err) => context.log.error({ err }, "unhandled rejection"));
   return run({ ...workerOptions(context), parsedCronItems: parseCronItems(scheduled) });
 }
