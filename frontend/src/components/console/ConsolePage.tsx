@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.md,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 200, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 230, gap: 2 },
   actions: { maxWidth: "100%" },
   panel: { ...bordered, flexGrow: 1, padding: space.lg, gap: space.md },
   rows: { marginHorizontal: -space.md, marginVertical: -space.xs },

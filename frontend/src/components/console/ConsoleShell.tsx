@@ -37,7 +37,9 @@ function TopBar({ onMenu }: { onMenu?(): void }): ReactNode {
             <Text numberOfLines={1} style={styles.name}>
               {user.name}
             </Text>
-            <Text style={font.fact}>{ROLE_NAMES[user.role]}</Text>
+            <Text numberOfLines={1} style={font.fact}>
+              {ROLE_NAMES[user.role]}
+            </Text>
           </View>
         )}
       </Pressable>

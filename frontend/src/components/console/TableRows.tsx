@@ -48,7 +48,7 @@ export function HeadRow<Item>({ columns, buttons = [] }: TableShape<Item>): Reac
 function CellContent({ value, names }: { value: ReactNode; names: boolean }): ReactNode {
   if (value && typeof value === "object") return <View style={styles.hug}>{value}</View>;
   return (
-    <Text numberOfLines={3} style={names ? font.strong : styles.text}>
+    <Text numberOfLines={3} style={[styles.text, names && font.strong]}>
       {value || value === 0 ? value : "–"}
     </Text>
   );
@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
   stackedTitleCell: { flex: 1 },
   stackedCell: { width: "100%" },
   caption: { ...font.tag, minWidth: 88, maxWidth: "45%", flexShrink: 0 },
-  text: { ...font.line, flexShrink: 1, color: palette.text },
+  text: { ...font.line, flexShrink: 1, minWidth: 0, color: palette.text },
   hug: { flexShrink: 1 },
   link: { flexShrink: 1, minHeight: space.xl, justifyContent: "center", borderRadius: corner.sm },
   buttons: { flexDirection: "row", justifyContent: "flex-end" },

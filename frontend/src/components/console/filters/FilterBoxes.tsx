@@ -85,5 +85,5 @@ export function nothingMatches(clear: () => void): BlankProps {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: space.md },
   search: { flexGrow: 3, flexShrink: 1, flexBasis: 320 },
-  choice: { flexGrow: 1, flexBasis: 150 },
+  choice: { flexGrow: 1, minWidth: 150, maxWidth: "100%" },
 });

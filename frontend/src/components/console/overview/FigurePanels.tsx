@@ -10,6 +10,9 @@ import { DataTable } from "../DataTable";
 import { PARCEL_COLUMNS } from "../records/ParcelPages";
 import { ShareBars } from "./ShareBars";
 
+/** Keeps a low damage rate from filling the whole track. */
+const MIN_DAMAGE_SCALE_PERCENT = 20;
+
 const oneDecimal = (value: number): string =>
   value.toLocaleString("en", { maximumFractionDigits: 1 });
 
@@ -49,8 +52,8 @@ export function HandoverPanel({ handoverTimes, handoverBands }: Overview): React
       />
       {handoverTimes.map(({ module, medianMinutes, ninetiethMinutes }) => (
         <Text key={module} style={font.line}>
-          <Text style={font.label}>{MODULE_NAMES[module]}:</Text> half in{" "}
-          {waitInWords(medianMinutes)}, 9 of 10 in {waitInWords(ninetiethMinutes)}
+          <Text style={font.label}>{MODULE_NAMES[module]}:</Text> half within{" "}
+          {waitInWords(medianMinutes)}, 90% within {waitInWords(ninetiethMinutes)}
         </Text>
       ))}
     </Panel>
@@ -92,9 +95,12 @@ export function DamagePanel({ damage }: Overview): ReactNode {
     };
   });
   return (
-    <Panel title="Damage by carrier" hint="The damaged share of what each brought in the period">
+    <Panel
+      title="Damage by carrier"
+      hint="Share of each carrier's packages marked as damaged in the period"
+    >
       {bars.length > 0 ? (
-        <ShareBars bars={bars} color={tones.bad.text} />
+        <ShareBars bars={bars} color={tones.bad.text} minScale={MIN_DAMAGE_SCALE_PERCENT} />
       ) : (
         <Notice tone="good" message="Nothing from this period is marked as damaged." />
       )}

@@ -16,7 +16,7 @@ export function SealPanel(): ReactNode {
     data?.fault ??
     (data?.doubted ? `${countOf(data.doubted, "event")} did not come from this server.` : null);
   return (
-    <Panel title="Last seal" hint="A seal makes any later change to the history show">
+    <Panel title="Last seal" hint="A seal reveals any later change to the history">
       {!!trouble && <Notice tone="bad" message={trouble} />}
       {data ? (
         <PanelRows>
@@ -28,7 +28,11 @@ export function SealPanel(): ReactNode {
                 ? `Seal ${data.lastSeal.number} · ${when(data.lastSeal.sealedAt)}`
                 : "Nothing is sealed yet"
             }
-            facts={[`${countOf(data.waiting, "event waits", "events wait")} for the next`]}
+            facts={[
+              data.waiting > 0
+                ? `${countOf(data.waiting, "event")} not sealed yet`
+                : "Every event is sealed",
+            ]}
             onPress={() => router.navigate("/console/custody")}
           />
         </PanelRows>

@@ -9,9 +9,16 @@ interface ShareBar {
   figure: string;
 }
 
-/** Bars on their side, of which the longest fills the row. */
-export function ShareBars({ bars, color }: { bars: ShareBar[]; color: string }): ReactNode {
-  const most = Math.max(...bars.map(({ size }) => size)) || 1;
+interface ShareBarsProps {
+  bars: ShareBar[];
+  color: string;
+  /** A full track represents the largest `size`, or this value if it is larger. */
+  minScale?: number;
+}
+
+/** A horizontal bar chart. */
+export function ShareBars({ bars, color, minScale = 1 }: ShareBarsProps): ReactNode {
+  const scale = Math.max(minScale, ...bars.map(({ size }) => size));
   const figureWidth = 8 * Math.max(...bars.map(({ figure }) => figure.length));
   return (
     <View role="list" style={styles.bars}>
@@ -22,7 +29,7 @@ export function ShareBars({ bars, color }: { bars: ShareBar[]; color: string }):
           </Text>
           <View style={styles.track}>
             <View
-              style={[styles.bar, { width: `${(100 * size) / most}%`, backgroundColor: color }]}
+              style={[styles.bar, { width: `${(100 * size) / scale}%`, backgroundColor: color }]}
             />
           </View>
           <Text style={[styles.figure, { minWidth: figureWidth }]}>{figure}</Text>

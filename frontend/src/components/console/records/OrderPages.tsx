@@ -19,7 +19,7 @@ export function OrderListPage(): ReactNode {
       statuses={orderStatusSchema.options.map((value) => ({ value, label: STATUS_NAMES[value] }))}
       columns={[
         { heading: "Order", share: 1.2, cell: (line) => line.orderNo },
-        { heading: "Status", share: 0.8, cell: (line) => <OrderPill order={line} /> },
+        { heading: "Status", cell: (line) => <OrderPill order={line} /> },
         { heading: "Customer", share: 1.2, cell: (line) => line.customerName },
         {
           heading: "Contact",

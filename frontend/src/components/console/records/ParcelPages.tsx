@@ -34,7 +34,7 @@ export const PARCEL_COLUMNS: TableColumn<ParcelLine>[] = [
   },
   { heading: "Recipient", share: 1.2, cell: (line) => line.personName },
   { heading: "Carrier", share: 0.7, cell: (line) => carrierName(line.carrier) },
-  { heading: "Where", cell: (line) => [line.siteName, line.binName].filter(Boolean).join(" · ") },
+  { heading: "Where", cell: (line) => [line.siteName, line.binName].filter(Boolean).join("\n") },
 ];
 
 export function ParcelListPage(): ReactNode {

@@ -49,7 +49,7 @@ export function BinRangeDialog({
       onClose();
     },
   );
-  const { form, submit } = entry;
+  const { form } = entry;
   const names = binsSoFar(form.watch()).map(binName);
   const shown = names.length > 3 ? [names[0], names[1], "…", names.at(-1)] : names;
 
@@ -59,28 +59,9 @@ export function BinRangeDialog({
         Each takes a range, a list or both, such as 01-12 or A-C, Cold. Bins that exist stay as they
         are.
       </Text>
-      <Field
-        form={form}
-        name="zones"
-        label="Zones"
-        placeholder="A-C"
-        autoFocus
-        onSubmitEditing={submit}
-      />
-      <Field
-        form={form}
-        name="shelves"
-        label="Shelves in each zone"
-        placeholder="1-10"
-        onSubmitEditing={submit}
-      />
-      <Field
-        form={form}
-        name="bins"
-        label="Bins on each shelf"
-        placeholder="1-20"
-        onSubmitEditing={submit}
-      />
+      <Field form={form} name="zones" label="Zones" placeholder="Such as A-C" autoFocus />
+      <Field form={form} name="shelves" label="Shelves in each zone" placeholder="Such as 1-10" />
+      <Field form={form} name="bins" label="Bins on each shelf" placeholder="Such as 1-20" />
       {names.length > 0 && (
         <Notice tone="info" message={`${countOf(names.length, "bin")}: ${shown.join(", ")}`} />
       )}
