@@ -25,7 +25,7 @@ export const sessionEnd: Endpoint<unknown> = {
 export const serverHealth: Endpoint<unknown> = {
   path: "/health",
   reply: z.object({ status: z.literal("ok") }),
-  patience: 8 * SECOND,
+  timeout: 8 * SECOND,
 };
 
 export const phoneSetup: Endpoint<PhoneSetup> = { path: "/setup/phone", reply: phoneSetupSchema };

@@ -24,7 +24,7 @@ export interface Endpoint<Reply> {
   /** Makes it safe to send the call again. */
   idempotencyKey?: string;
   /** In milliseconds, for a call that is known to be slow. */
-  patience?: number;
+  timeout?: number;
   reply: z.ZodType<Reply>;
 }
 

@@ -47,7 +47,7 @@ export const erasureCalls = {
     method: "POST",
     path: erasurePath(kind, id),
     body: { except },
-    patience: 2 * MINUTE,
+    timeout: 2 * MINUTE,
     reply: erasureTallySchema,
   }),
 };

@@ -44,7 +44,7 @@ export function employeeImport(
     query: { ...query, columns: columns?.map((field) => field ?? "-").join() },
     body,
     reply: importReportSchema,
-    patience: 5 * MINUTE,
+    timeout: 5 * MINUTE,
   };
 }
 

@@ -81,7 +81,7 @@ export function overHttp(fetch: Fetch): Connect {
       request: Partial<Endpoint<T>>,
       read: (answer: Answer) => Promise<T>,
     ): Promise<T> {
-      const { method, body, idempotencyKey, patience: timeout = DEFAULT_TIMEOUT } = request;
+      const { method, body, idempotencyKey, timeout = DEFAULT_TIMEOUT } = request;
       const isForm = body instanceof FormData;
       const headers = { ...authorization };
       if (idempotencyKey) headers["Idempotency-Key"] = idempotencyKey;
@@ -116,7 +116,7 @@ export function overHttp(fetch: Fetch): Connect {
       me: () => call({ path: "/me", reply: profileSchema }),
       sync: (body) => call({ method: "POST", path: "/sync", body, reply: syncReplySchema }),
       changes: (cursor) =>
-        call({ path: "/changes", query: { cursor }, reply: changesSchema, patience: MINUTE }),
+        call({ path: "/changes", query: { cursor }, reply: changesSchema, timeout: MINUTE }),
       parcel: (id) =>
         call({ path: `/packages/${encodeURIComponent(id)}`, reply: parcelDetailSchema }),
       searchParcels: (query) => call({ path: "/packages", query, reply: pageOf(parcelSchema) }),
@@ -131,10 +131,10 @@ export function overHttp(fetch: Fetch): Connect {
           body,
           idempotencyKey,
           reply: uploadReplySchema,
-          patience: FILE_TIMEOUT,
+          timeout: FILE_TIMEOUT,
         });
       },
-      download: (url) => exchange(url, { patience: FILE_TIMEOUT }, readBytes),
+      download: (url) => exchange(url, { timeout: FILE_TIMEOUT }, readBytes),
       imageSource: (url) => ({ uri: server + url, headers: authorization }),
     };
   };

@@ -33,7 +33,7 @@ export const orderCalls = {
     body: { channels },
     idempotencyKey,
     // The server waits for the mail server and the gateway.
-    patience: MINUTE,
+    timeout: MINUTE,
     reply: notifiedOrderSchema,
   }),
   verify: (body: PickupProof, idempotencyKey?: string): Endpoint<PickupMatch> => ({
