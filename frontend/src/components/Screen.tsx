@@ -32,6 +32,14 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+/**
+ * A hardware key focuses the first control if none has the focus. Without this view that is Back,
+ * which the Enter of a stray scan would then press.
+ */
+function DefaultFocusTarget(): ReactNode {
+  return <View focusable aria-hidden collapsable={false} style={styles.focusTarget} />;
+}
+
 export function Screen({
   title,
   subtitle,
@@ -52,6 +60,7 @@ export function Screen({
   return (
     <GlovedContext value={gloved}>
       <View role="main" onLayout={onLayout} style={styles.screen}>
+        {process.env.EXPO_OS === "android" && <DefaultFocusTarget />}
         <View style={[!isTab && styles.bar, { paddingTop: insets.top }]}>
           <View style={[styles.titleRow, isTab && styles.largeTitleRow]}>
             {!isTab && <IconButton icon="arrow-back-outline" label="Back" onPress={onBack} />}
@@ -109,6 +118,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
+  focusTarget: { position: "absolute", width: 1, height: 1 },
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.rule },
   titleRow: {
     ...column,
