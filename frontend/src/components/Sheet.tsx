@@ -92,6 +92,9 @@ const styles = StyleSheet.create({
     ...column,
     alignItems: "center",
     paddingTop: space.md,
+    // Overlaps the body, which would otherwise leave a hairline gap at a fractional position.
+    paddingBottom: 1,
+    marginBottom: -1,
     borderTopLeftRadius: corner.xl,
     borderTopRightRadius: corner.xl,
     backgroundColor: palette.page,

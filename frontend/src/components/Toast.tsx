@@ -1,7 +1,7 @@
 import { createContext, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { corner, lift, space, target } from "../../constants/tokens";
+import { corner, lift, space } from "../../constants/tokens";
 import { Notice, type NoticeProps } from "./Notice";
 
 export const ToastContext = createContext<NoticeProps | undefined>(undefined);
@@ -21,10 +21,10 @@ export function Toast(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Over the title, clear of the back button and of the main action.
+  // Over the title bar, clear of the main action. Touches pass through it.
   container: {
     position: "absolute",
-    left: target.glove,
+    left: space.sm,
     right: space.sm,
     alignItems: "flex-end",
     pointerEvents: "none",
