@@ -45,12 +45,15 @@ CREATE UNIQUE INDEX packages_number
 CREATE INDEX packages_listed ON packages (company_id, created_at, id);
 CREATE INDEX packages_by_status
   ON packages (company_id, (CASE WHEN closed_reason IS NULL THEN status ELSE 'closed' END), created_at, id);
+CREATE INDEX packages_by_module ON packages (company_id, module, created_at, id);
+CREATE INDEX packages_by_site ON packages (company_id, site_id, created_at, id);
 CREATE INDEX packages_at_work ON packages (company_id, coalesce(finished_at, 'infinity'), id);
 CREATE INDEX packages_of_employee ON packages (company_id, recipient_employee_id, created_at, id)
   WHERE recipient_employee_id IS NOT NULL;
 CREATE INDEX packages_of_order ON packages (company_id, order_id) WHERE order_id IS NOT NULL;
 CREATE INDEX packages_of_master ON packages (company_id, master_id) WHERE master_id IS NOT NULL;
-CREATE INDEX packages_unaddressed ON packages (company_id, created_at, id) WHERE addressee IS NOT NULL;
+CREATE INDEX packages_addressee_search ON packages USING gin (fragments(lower(addressee)))
+  WITH (fastupdate = off) WHERE addressee IS NOT NULL;
 -- Every search reads the whole pending list, so it is kept short.
 CREATE INDEX packages_search ON packages USING gin (fragments(tracking_no)) WITH (gin_pending_list_limit = 256);
 CREATE INDEX packages_changed ON packages (company_id, changed_xid, id);

@@ -20,6 +20,14 @@ export function prepared(text: string): Statement {
   return { name: createHash("sha1").update(text).digest("hex"), text };
 }
 
+/**
+ * Wraps a placeholder of a `prepared` statement so that its value cannot affect the cost estimate.
+ * PostgreSQL replans on every execution while the values give a lower estimate than the generic plan.
+ */
+export function hideFromPlanner(placeholder: string, sqlType: string): string {
+  return `(SELECT ${placeholder}::${sqlType})::${sqlType}`;
+}
+
 // Rows come back as the API shows them: times as ISO text, and hashes as hex.
 const { builtins, getTypeParser } = pg.types;
 const parseTime: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
@@ -31,7 +39,7 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   return {
     async rows(statement, values) {
       const query = typeof statement === "string" ? { text: statement } : statement;
-      return (await client.query({ ...query, values })).rows;
+      return (await client.query({ values, ...query })).rows;
     },
   };
 }

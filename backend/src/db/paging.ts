@@ -14,7 +14,7 @@ export function readCursor<T>(schema: z.ZodType<T>, cursor: string): T {
   }
 }
 
-interface PageRequest {
+export interface PageRequest {
   cursor?: string;
   limit: number;
 }

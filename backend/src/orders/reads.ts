@@ -7,37 +7,30 @@ import {
   type Page,
 } from "@handtrail/domain";
 import type { Sql } from "../db/database";
-import { newestFirst } from "../db/paging";
-import { allOf, Bindings, holdsWords } from "../db/search";
+import { listNewestFirst, matchWords } from "../db/listNewestFirst";
 import { eventsOf } from "../packages/eventSql";
 import { notificationsOf } from "./noticeSql";
 import { getOrder, ORDER_FIELDS, parcelsIn } from "./orderSql";
 
-export async function searchOrders(
+export function searchOrders(
   sql: Sql,
   companyId: string,
-  request: OrderQuery,
+  { query = "", orderNo, status, siteId, cursor, limit }: OrderQuery,
 ): Promise<Page<Order>> {
-  const { bind, values } = new Bindings();
-  const keyset = newestFirst(request, bind);
-  const matching = (query: string): string =>
-    orderQueryReadings(query)
-      .map((words) => holdsWords("search_text", words, bind))
-      .join(" OR ");
-  const filters = allOf(
-    `company_id = ${bind(companyId)}`,
-    request.orderNo && `order_no = ${bind(request.orderNo)}`,
-    request.status && `status = ${bind(request.status)}`,
-    request.siteId && `site_id = ${bind(request.siteId)}`,
-    request.query && `(${matching(request.query)})`,
-    keyset.beyond,
-  );
-  return keyset.page(
-    await sql.rows<Order>(
-      `SELECT ${ORDER_FIELDS} FROM orders WHERE ${filters} ${keyset.tail}`,
-      values,
-    ),
-  );
+  return listNewestFirst(sql, {
+    cursor,
+    limit,
+    table: "orders",
+    fields: ORDER_FIELDS,
+    companyId,
+    buildFilters: (bind) => [
+      orderNo && `order_no = ${bind(orderNo)}`,
+      status && `status = ${bind(status)}`,
+      siteId && `site_id = ${bind(siteId)}`,
+    ],
+    query,
+    matchers: orderQueryReadings(query).map((words) => matchWords("search_text", words)),
+  });
 }
 
 export async function orderWithParcels(
