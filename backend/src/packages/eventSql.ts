@@ -7,7 +7,7 @@ import {
 } from "@handtrail/domain";
 import { type ChainLink, type EventPlace, voucherFor } from "../custody/chain";
 import { bulkWriter, type Columns, selectList } from "../db/columns";
-import { prepared, type Sql } from "../db/database";
+import { hideFromPlanner, prepared, type Sql } from "../db/database";
 import type { Keyring } from "../secrets";
 
 const COLUMNS: Columns<EventSkeleton> = {
@@ -52,12 +52,13 @@ export async function appendEvents(
   keys: Keyring,
 ): Promise<void> {
   const rows = links.map(({ skeleton, details, seed, hash }) => ({
-    ...skeleton,
     details,
     seed,
     hash,
     voucher: voucherFor(keys, skeleton, hash),
     typedWords: typedWordsOf(skeleton.type, details),
+    // Last, because V8 is several times slower at adding properties after a spread.
+    ...skeleton,
   }));
   await Promise.all([insertEvents(tx, companyId, rows), insertDetails(tx, companyId, rows)]);
 }
@@ -65,7 +66,7 @@ export async function appendEvents(
 const EVENTS = prepared(`
   SELECT ${SKELETON_FIELDS}, details, erased_digests IS NOT NULL AS erased
   FROM events LEFT JOIN event_details USING (company_id, package_id, seq)
-  WHERE company_id = $1 AND package_id = ANY($2)
+  WHERE company_id = $1 AND package_id = ANY(${hideFromPlanner("$2", "uuid[]")})
   ORDER BY package_id, seq`);
 
 export async function eventsOf(

@@ -17,7 +17,8 @@ import { v5 as idFromName } from "uuid";
 import { z } from "zod";
 import { type Route, route } from "../http/route";
 import { actorOf } from "./actor";
-import { applyOne, writing } from "./writePath";
+import { commitRequest } from "./groupCommit";
+import { buildSingleRequest } from "./writePath";
 
 const KINDS: Record<RecordKind, { access: Access; reply: z.ZodType }> = {
   // A package's module is checked by the rule, once the package is known.
@@ -63,12 +64,14 @@ export function actionRoute({ choose, ...description }: ActionRoute): Route {
       // Made from the action's id, so that a repeated request names the same new record.
       const recordId = pathId || id || idFromName(actionId, caller.company.id);
       const deed = { id: actionId, type, recordId, version, payload: parsePayload(type, fields) };
-      const applied = await writing(context.db, (tx) =>
-        applyOne(tx, caller, actorOf(context, caller), deed),
+      const reply = await commitRequest(
+        context.db,
+        buildSingleRequest(caller, actorOf(context, caller), deed),
       );
 
-      const { result, problem, duplicate } = applied.outcome;
-      const record = applied[kind].find((row) => row.id === applied.outcome.recordId);
+      const outcome = found(reply.outcomes[0], "outcome");
+      const { result, problem, duplicate } = outcome;
+      const record = reply[kind].find((row) => row.id === outcome.recordId);
       if (problem && result === "conflict")
         return void response.status(problem.status).json({ ...problem, record });
       // A closed duplicate parks a queued receive. A caller who is waiting gets the record instead.

@@ -5,7 +5,7 @@ import { isOutage } from "../db/faults";
 import { SERVER_FAULT } from "../http/errors";
 import { outboxActor } from "./actor";
 import { closeConflicts } from "./conflicts";
-import { applyBatch, writing } from "./writePath";
+import { commitRequest } from "./groupCommit";
 
 /** Takes in a batch from a phone's outbox. */
 export async function receiveBatch(
@@ -19,8 +19,7 @@ export async function receiveBatch(
 
   async function attempt(part: typeof actions): Promise<SyncReply | undefined> {
     try {
-      const batch = part.map(admitAction);
-      return await writing(context.db, (tx) => applyBatch(tx, caller, actor, batch));
+      return await commitRequest(context.db, { caller, actor, batch: part.map(admitAction) });
     } catch (error) {
       // An outage is no action's fault, and must not count towards parking one.
       if (isOutage(error)) throw error;

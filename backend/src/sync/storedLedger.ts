@@ -90,9 +90,9 @@ export class StoredLedger implements LedgerView {
     ];
     for (;;) {
       const result = decision(this);
-      const fetches = tables.flatMap((table) => table.fetchWanted(this.tx, this.companyId));
-      if (fetches.length === 0) return result;
-      await Promise.all(fetches);
+      const fetches = tables.flatMap((table) => table.fetchPending(this.tx, this.companyId));
+      // If no lookup found a row, a second run would see the same ledger and decide the same.
+      if ((await Promise.all(fetches)).every((rowCount) => rowCount === 0)) return result;
     }
   }
 

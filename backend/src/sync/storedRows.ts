@@ -1,6 +1,6 @@
 import { type Lookup, Table } from "@handtrail/domain";
 import { columnOf } from "../db/columns";
-import { prepared, type Sql, type Statement } from "../db/database";
+import { hideFromPlanner, prepared, type Sql, type Statement } from "../db/database";
 
 /** How to fetch a table's rows by id, and by each field in `Key`. */
 export interface RowSource<Key> {
@@ -14,13 +14,15 @@ export function rowSource<Key extends string = never>(
   keys: Key[] = [],
   lock = "",
 ): RowSource<Key> {
-  const statementFor = (key: string): Statement =>
-    prepared(
-      `SELECT ${fields} FROM ${table} WHERE company_id = $1 AND ${columnOf(key)} = ANY($2) ${lock}`,
-    );
+  function prepareLookup(key: string): Statement {
+    const values = hideFromPlanner("$2", /^id$|Id$/.test(key) ? "uuid[]" : "text[]");
+    return prepared(`
+      SELECT ${fields} FROM ${table}
+      WHERE company_id = $1 AND ${columnOf(key)} = ANY(${values}) ${lock}`);
+  }
   return {
     keys,
-    statements: new Map((["id", ...keys] as const).map((key) => [key, statementFor(key)])),
+    statements: new Map((["id", ...keys] as const).map((key) => [key, prepareLookup(key)])),
   };
 }
 
@@ -30,8 +32,8 @@ export class StoredRows<
   Key extends keyof Row = never,
 > implements Lookup<Row, Key> {
   readonly fetched: Table<Row, Key>;
-  private readonly asked = new Set<string>();
-  private wanted = new Map<Key | "id", string[]>();
+  private readonly requested = new Set<string>();
+  private pending = new Map<Key | "id", string[]>();
 
   constructor(private readonly source: RowSource<Key>) {
     this.fetched = new Table(source.keys);
@@ -39,32 +41,33 @@ export class StoredRows<
 
   get(id: string): Row | undefined {
     const row = this.fetched.get(id);
-    if (!row) this.want("id", id);
+    if (!row) this.requestLookup("id", id);
     return row;
   }
 
   where(field: Key, value: string): Row[] {
-    this.want(field, value);
+    this.requestLookup(field, value);
     return this.fetched.where(field, value);
   }
 
-  /** Starts one query for each field that was asked for in vain. */
-  fetchWanted(tx: Sql, companyId: string): Promise<void>[] {
-    const { wanted } = this;
-    if (wanted.size === 0) return [];
-    this.wanted = new Map();
+  /** Starts one query for each field with pending lookups. Each resolves to its row count. */
+  fetchPending(tx: Sql, companyId: string): Promise<number>[] {
+    const { pending } = this;
+    if (pending.size === 0) return [];
+    this.pending = new Map();
     return [...this.source.statements]
-      .filter(([field]) => wanted.has(field))
+      .filter(([field]) => pending.has(field))
       .map(async ([field, statement]) => {
-        for (const row of await tx.rows<Row>(statement, [companyId, wanted.get(field)]))
-          this.fetched.put(row);
+        const rows = await tx.rows<Row>(statement, [companyId, pending.get(field)]);
+        for (const row of rows) this.fetched.put(row);
+        return rows.length;
       });
   }
 
-  private want(field: Key | "id", value: string): void {
-    const question = `${String(field)} ${value}`;
-    if (this.asked.has(question)) return;
-    this.asked.add(question);
-    if (!this.wanted.get(field)?.push(value)) this.wanted.set(field, [value]);
+  private requestLookup(field: Key | "id", value: string): void {
+    const lookupKey = `${String(field)} ${value}`;
+    if (this.requested.has(lookupKey)) return;
+    this.requested.add(lookupKey);
+    if (!this.pending.get(field)?.push(value)) this.pending.set(field, [value]);
   }
 }

@@ -1,8 +1,11 @@
+import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import {
   type Action,
   type ActionType,
   decideBatch,
+  Draft,
+  found,
   type Outcome,
   type Parcel,
   Refusal,
@@ -31,18 +34,38 @@ export async function writing<T>(db: Database, work: (tx: Sql) => Promise<T>): P
 const withoutChainHead = ({ chainHead, ...parcel }: Parcel & { chainHead?: string }): Parcel =>
   parcel;
 
-/** The one way in which parcels, orders and masters change. Effects and outcomes commit together. */
-export async function applyBatch(
+/** One request's actions, with the user who is authorised for them. */
+export interface WriteRequest {
+  caller: Caller;
+  actor: ServerActor;
+  batch: (Action | Outcome)[];
+}
+
+/**
+ * The one way in which parcels, orders and masters change. Effects and outcomes commit together.
+ * Each request is decided under its own actor, on the result of the requests before it.
+ */
+export async function applyRequests(
   tx: Sql,
-  caller: Caller,
-  actor: ServerActor,
-  batch: (Action | Outcome)[],
-): Promise<SyncReply> {
-  const ledger = new StoredLedger(tx, actor.companyId);
-  ledger.sites.fetched.put(caller.site);
-  const { reply, writes } = await ledger.settle((view) => decideBatch(batch, view, actor));
-  await ledger.save(writes, actor.keys);
-  return { ...reply, packages: reply.packages.map(withoutChainHead) };
+  requests: readonly WriteRequest[],
+): Promise<SyncReply[]> {
+  const { companyId, keys } = found(requests[0], "request").actor;
+  const ledger = new StoredLedger(tx, companyId);
+  for (const { caller, actor } of requests) {
+    assert.equal(actor.companyId, companyId, "All requests must have the same companyId.");
+    ledger.sites.fetched.put(caller.site);
+  }
+  const { replies, allWrites } = await ledger.settle((view) => {
+    const allWrites = new Draft(view);
+    const replies = requests.map(({ batch, actor }) => {
+      const { reply, writes } = decideBatch(batch, allWrites, actor);
+      allWrites.absorb(writes);
+      return reply;
+    });
+    return { replies, allWrites };
+  });
+  await ledger.save(allWrites, keys);
+  return replies.map((reply) => ({ ...reply, packages: reply.packages.map(withoutChainHead) }));
 }
 
 /** An action, less what the server can fill in when it is done here and now. */
@@ -56,6 +79,20 @@ export interface Applied extends SyncReply {
   outcome: Outcome;
 }
 
+export function buildSingleRequest<T extends ActionType>(
+  caller: Caller,
+  actor: ServerActor,
+  deed: Deed<T>,
+): WriteRequest {
+  const {
+    id = randomUUID(),
+    at = actor.now,
+    siteId = caller.site.id,
+    revision = caller.company.revision,
+  } = deed;
+  return { caller, actor, batch: [{ ...deed, id, at, siteId, revision }] };
+}
+
 /** A batch of one. A conflict or a refusal comes back as its outcome, for the caller to commit. */
 export async function applyOne<T extends ActionType>(
   tx: Sql,
@@ -63,14 +100,8 @@ export async function applyOne<T extends ActionType>(
   actor: ServerActor,
   deed: Deed<T>,
 ): Promise<Applied> {
-  const {
-    id = randomUUID(),
-    at = actor.now,
-    siteId = caller.site.id,
-    revision = caller.company.revision,
-  } = deed;
-  const reply = await applyBatch(tx, caller, actor, [{ ...deed, id, at, siteId, revision }]);
-  const [outcome] = reply.outcomes;
+  const [reply] = await applyRequests(tx, [buildSingleRequest(caller, actor, deed)]);
+  const outcome = reply?.outcomes[0];
   if (!outcome) throw new Error("An action was left without an outcome.");
   return { ...reply, outcome };
 }
