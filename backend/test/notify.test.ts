@@ -81,10 +81,10 @@ describe("notifying", () => {
   });
 
   test.each([
-    ["a refusing gateway", "sms", () => (gateway.answerWith = 403), /refused.*403/],
-    ["a redirecting gateway", "sms", () => (gateway.answerWith = 302), /refused.*302/],
+    ["a refusing gateway", "sms", () => (gateway.answerWith = 403), /refused the message\.$/],
+    ["a redirecting gateway", "sms", () => (gateway.answerWith = 302), /refused the message\.$/],
     ["no gateway", "sms", () => (server.context.texter = null), /no SMS gateway/],
-    ["a refusing mail server", "email", () => (mailbox.refuseWith = 550), /refused.*550/],
+    ["a refusing mail server", "email", () => (mailbox.refuseWith = 550), /refused the message\.$/],
   ])("%s reads failed, and the earlier codes stay", async (_, channel, spoil, reason) => {
     const { order, token } = await counter.notified();
     spoil();

@@ -239,7 +239,7 @@ test("Notify all reaches those it can, and each channel's result is told", async
   await tap(page, "Notify");
   await tap(page, "Send");
   await sees(page, /^Nothing was sent/);
-  await sees(page, "The SMS gateway refused the message (HTTP 403).");
+  await sees(page, "The SMS gateway refused the message.");
 });
 
 test("an overdue order says so, and is returned with a reason", async ({

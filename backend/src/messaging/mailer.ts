@@ -3,7 +3,7 @@ import { SECOND } from "@handtrail/domain";
 import { createTransport } from "nodemailer";
 import { faultCode } from "../db/faults";
 import type { Settings } from "../settings";
-import { NotSent } from "./notSent";
+import { ErrorReply, NotSent } from "./notSent";
 
 const CONNECT_TIMEOUT = 10 * SECOND;
 /** Longer, because a mail server may scan the message before it replies to DATA. */
@@ -30,7 +30,7 @@ function throwSmtpError(error: Error & { responseCode?: number }, transferStarte
   if (responseCode) {
     const isTransient = responseCode < 500;
     const result = isTransient ? "asked us to try later" : "refused the message";
-    throw new NotSent(`The mail server ${result} (SMTP ${responseCode}).`, isTransient, code);
+    throw new ErrorReply(`The mail server ${result}.`, `SMTP ${responseCode}`, isTransient, code);
   }
   if (transferStarted)
     throw new NotSent("The mail server did not confirm the message.", true, code, true);

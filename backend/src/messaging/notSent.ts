@@ -15,3 +15,15 @@ export class NotSent extends Error {
     super(message);
   }
 }
+
+/** The server replied with an error. `message` adds `status`, such as "SMTP 550", to `summary`. */
+export class ErrorReply extends NotSent {
+  constructor(
+    readonly summary: string,
+    status: string,
+    isTransient: boolean,
+    code?: string,
+  ) {
+    super(`${summary} (${status})`, isTransient, code);
+  }
+}

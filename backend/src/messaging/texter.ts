@@ -1,7 +1,7 @@
 import { needsUnicode, SECOND } from "@handtrail/domain";
 import { faultCode } from "../db/faults";
 import type { Settings } from "../settings";
-import { NotSent } from "./notSent";
+import { ErrorReply, NotSent } from "./notSent";
 
 const CONNECTION_CLOSED_CODES = ["UND_ERR_SOCKET", "ECONNRESET"];
 
@@ -60,7 +60,7 @@ export function gatewayTexter(settings: Settings): Texter | null {
       if (ok) return;
       const passing = status >= 500 || status === 408 || status === 429;
       const what = passing ? "is busy or down" : "refused the message";
-      throw new NotSent(`The SMS gateway ${what} (HTTP ${status}).`, passing);
+      throw new ErrorReply(`The SMS gateway ${what}.`, `HTTP ${status}`, passing);
     },
   };
 }

@@ -10,7 +10,7 @@ import {
 } from "@handtrail/domain";
 import type { Context } from "../context";
 import { letter } from "../messaging/letter";
-import { NotSent } from "../messaging/notSent";
+import { ErrorReply, NotSent } from "../messaging/notSent";
 import { decryptCodes, qrPicture } from "./codes";
 import type { SendResult } from "./dispatchSql";
 
@@ -55,11 +55,11 @@ export async function sendMessage(
     return { channel, status: "sent", reason: null };
   } catch (error) {
     context.log.warn({ err: error, channel, orderId: message.order.id }, "message not sent");
-    const {
-      message: reason,
-      passing,
-      possiblyDelivered,
-    } = error instanceof NotSent ? error : new NotSent("The message could not be made.", true);
+    const failure =
+      error instanceof NotSent ? error : new NotSent("The message could not be made.", true);
+    const { passing, possiblyDelivered } = failure;
+    // Associates read `reason`, so the protocol status goes only to the log.
+    const reason = failure instanceof ErrorReply ? failure.summary : failure.message;
     // Codes had better arrive twice than never. For a reminder it is the other way round.
     const again = passing && !lastTry && (!possiblyDelivered || message.encryptedCodes);
     return { channel, status: again ? "queued" : "failed", reason };
