@@ -3,8 +3,14 @@ import { parcelsOfOrder, pickupCode, Refusal } from "@handtrail/domain";
 import { screen } from "expo-router/testing-library";
 import { localNotifier } from "../../test/support/localNotifier";
 import { memoryBackend } from "../../test/support/memoryBackend";
+import { ACTIVATION_DELAY_MS } from "../src/hooks/useActivationDelay";
 import { NotifierContext } from "../src/store/notifier";
 import { launch, settle, showBarcode, tap, type } from "./support/app";
+
+async function tapWhenActive(name) {
+  await settle(ACTIVATION_DELAY_MS);
+  await tap(name);
+}
 
 /** A stand-in server with one order, whose answers a test completes. */
 async function withOrder(standing = {}) {
@@ -36,10 +42,11 @@ test("an order is received, shelved cold, and notified through the notifier that
   await type("Phone", "07400 123456");
   for (const step of ["Save", "Shelve"]) await tap(step);
   await tap("Chilled", "switch");
-  for (const step of ["Shelve in A-1-2", "Notify"]) await tap(step);
+  await tapWhenActive("Shelve in A-1-2");
+  await tap("Notify");
   expect(screen.getByText(/^Acme Ltd: PIN \d{6}. Collect order 42012345/)).toBeOnTheScreen();
   await tap(/Email/, "checkbox");
-  await tap("Send");
+  await tapWhenActive("Send");
 
   const [parcel] = backend.ledger.packages.own();
   expect(parcel).toMatchObject({ locationId: fridge.id, chilled: true });
@@ -56,9 +63,9 @@ test("a notify whose answer was lost is repeated under the same key", async () =
   );
   await launch(backend, backend.associate, { path: `/counter/notify?id=${order.id}` });
   backend.fail({ only: call, afterWork: true, times: 1 });
-  await tap("Send");
+  await tapWhenActive("Send");
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
-  await tap("Send");
+  await tapWhenActive("Send");
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
@@ -77,7 +84,19 @@ test("a wrong PIN shows its error, and the QR code then releases with its ticket
   await settle(1000);
   expect(screen.getByText("111111 is wrong.")).toBeOnTheScreen();
   await showBarcode(pickupCode("AB12"), { type: "qr" });
-  await tap("Release");
+  await tapWhenActive("Release");
   expect(release.mock.calls).toMatchObject([[{ body: { ticket: "the ticket" } }]]);
   expect(screen.getByText("Released to Maya Chen")).toBeOnTheScreen();
+});
+
+test("a tap that lands on Release as it appears does not release the order", async () => {
+  const { backend, order } = await withOrder({ status: "notified", noticeId: randomUUID() });
+  const releaseHandler = jest.fn();
+  backend.answer("POST /orders/verify", () => ({ order, ticket: "the ticket" }));
+  backend.answer(`POST /orders/${order.id}/release`, releaseHandler);
+  await launch(backend, backend.associate, { path: "/counter/pickup" });
+
+  await showBarcode(pickupCode("AB12"), { type: "qr" });
+  await tap("Release");
+  expect(releaseHandler).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, Pressable, StyleSheet, Text, View } from "react-native";
 import { corner, font, palette, space, tones } from "../../constants/tokens";
+import { useActivationDelay } from "../hooks/useActivationDelay";
 import { useLargeText } from "../hooks/useLargeText";
 import { useTarget } from "../store/target";
 import { Icon, type IconName } from "./Icon";
@@ -21,6 +22,8 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shares the width of a `ButtonRow`. */
   grow?: boolean;
+  /** Ignores a press just after mounting, which was aimed at the previous screen's button. */
+  delayActivation?: boolean;
 }
 
 export function Button({
@@ -31,16 +34,18 @@ export function Button({
   busy,
   disabled,
   grow,
+  delayActivation = false,
 }: ButtonProps): ReactNode {
   const { ink, ...surface } = LOOKS[look];
   const minHeight = useTarget();
   const isLargeText = useLargeText();
+  const isActivationDelayed = useActivationDelay(delayActivation);
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
+      disabled={disabled || busy || isActivationDelayed}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,

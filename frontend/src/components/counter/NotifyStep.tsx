@@ -114,6 +114,7 @@ export function NotifyStep({ order, file }: OrderProps): ReactNode {
         fault={fault ?? (offline ? "Notifying a customer needs a connection." : undefined)}
         footer={
           <Button
+            delayActivation
             label="Send"
             icon="send-outline"
             disabled={channels.length === 0}

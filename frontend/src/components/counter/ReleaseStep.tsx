@@ -38,6 +38,7 @@ export function ReleaseStep({ match, surprise, onReleased, onBack }: ReleaseStep
           <Button look="outline" label="Check a code" onPress={onBack} />
         ) : (
           <Button
+            delayActivation
             label="Release"
             icon="bag-check-outline"
             busy={release.busy}

@@ -101,6 +101,7 @@ function BinStep({
         fault={fault}
         footer={
           <Button
+            delayActivation
             icon="checkmark-outline"
             label={bin ? `${words.confirm} ${binName(bin)}` : words.title}
             disabled={!bin || moving.length === 0}
