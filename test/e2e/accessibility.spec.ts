@@ -318,6 +318,14 @@ test("Accessibility: consolidating a master", async ({ acme, phone }) => {
   await auditOverlay(page, "Close master", "Check the count");
 });
 
+test("Accessibility: adding a carton to a master", async ({ acme, phone }) => {
+  const dockWorker = dockHand(acme.dock);
+  await dockWorker.load([], { reference: MASTER_REFERENCE });
+  const carton = await dockWorker.receive({ trackingNo: TRACKING_NO });
+  const page = await phone(dockWorker, { path: `/packages/${carton.id}` });
+  await auditOverlay(page, "Add to master", "Choose a master");
+});
+
 test("Accessibility: shipping a master", async ({ acme, phone }) => {
   const dockWorker = dockHand(acme.dock);
   await dockWorker.ship(["CTN-0001"]);

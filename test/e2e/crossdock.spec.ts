@@ -215,3 +215,17 @@ test("shipping is refused when a colleague has already shipped the master elsewh
   await tap(page, "Ship and print label");
   await expect(alert(page, "has already shipped")).toBeVisible();
 });
+
+test("a carton is added to an open master from its own screen", async ({ acme, phone }) => {
+  const dockWorker = dockHand(acme.dock);
+  const master = await dockWorker.load([], { reference: "PALLET-9" });
+  const carton = await dockWorker.receive();
+  const page = await phone(dockWorker, { path: `/packages/${carton.id}` });
+  await tap(page, "Add to master");
+  await tap(page.getByRole("dialog"), /^PALLET-9/);
+  await expect(button(page, /^Master shipment.*PALLET-9/)).toBeVisible();
+  expect(await dockWorker.carton(carton)).toMatchObject({
+    status: "consolidated",
+    masterId: master.id,
+  });
+});

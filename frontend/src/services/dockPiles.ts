@@ -9,13 +9,14 @@ function pileOf(master: Master, siteId: string): MasterPile | undefined {
   return masterStage(master) === "discarded" ? undefined : master.status;
 }
 
+/** Whether the parcel is an open crossdock carton that is on no master. */
+export function isLooseCarton({ module, masterId, finishedAt }: Parcel): boolean {
+  return module === "crossdock" && !masterId && !finishedAt;
+}
+
 /** Sorts the dock's loose cartons and masters by what they wait for, the latest first. */
 export function dockPiles(view: WorkView): DockPiles {
-  const cartons = view
-    .parcels()
-    .filter(
-      ({ module, masterId, finishedAt }) => module === "crossdock" && !masterId && !finishedAt,
-    );
+  const cartons = view.parcels().filter(isLooseCarton);
   const piles: DockPiles = {
     cartons: latestFirst(cartons),
     open: [],

@@ -20,15 +20,11 @@ import { useKeptRefusals } from "../scan/useKeptRefusals";
 import { Screen } from "../Screen";
 import { AssignSheet } from "./AssignSheet";
 
-function openDelivery({ parcels }: DeskCall): void {
-  router.navigate(`/mailroom/deliver?ids=${idsOf(parcels)}`);
-}
-
 function openSelection(pile: "toDeliver" | "trolley"): void {
   router.navigate(`/mailroom/select?pile=${pile}`);
 }
 
-function DeskCallRow({ call }: { call: DeskCall }): ReactNode {
+function DeskCallRow({ call, onPress }: { call: DeskCall; onPress(): void }): ReactNode {
   const { employee, parcels } = call;
   const missed = parcels.every(({ status }) => status === "attempted");
   return (
@@ -39,7 +35,7 @@ function DeskCallRow({ call }: { call: DeskCall }): ReactNode {
       title={employee.name}
       facts={[missed && "Attempted", ...parcels.map(({ trackingNo }) => numberEnding(trackingNo))]}
       end={<Pill tone={missed ? "warning" : "info"} label={countOf(parcels.length, "parcel")} />}
-      onPress={() => openDelivery(call)}
+      onPress={onPress}
     />
   );
 }
@@ -55,6 +51,11 @@ export function RoundScreen(): ReactNode {
   // A round that already has parcels opens in delivery mode, with the camera off.
   const isLoadingTrolley = loadingRequested || aboard.length === 0;
   const scanner = useRef<ScanTaker>(null);
+
+  function openDelivery({ parcels }: DeskCall): void {
+    setLoadingRequested(false);
+    router.navigate(`/mailroom/deliver?ids=${idsOf(parcels)}`);
+  }
 
   async function handleParcelScan(parcel: Parcel): Promise<ScanAnswer> {
     const { trackingNo, status, recipientEmployeeId } = parcel;
@@ -106,7 +107,7 @@ export function RoundScreen(): ReactNode {
               <Button
                 grow
                 look="outline"
-                label="Load more"
+                label="Add parcels"
                 onPress={() => setLoadingRequested(true)}
               />
               <Button
@@ -130,7 +131,7 @@ export function RoundScreen(): ReactNode {
         </ListTools>
         <CardList
           items={calls}
-          row={(call) => <DeskCallRow call={call} />}
+          row={(call) => <DeskCallRow call={call} onPress={() => openDelivery(call)} />}
           header={
             isLoadingTrolley ? (
               refusals

@@ -61,10 +61,9 @@ export function ParcelRow({ parcel, view, ...row }: ParcelRowProps): ReactNode {
       {...STATUS_LOOKS[parcel.status]}
       title={<TrackingNumber value={parcel.trackingNo} />}
       facts={[
-        personOf(parcel, view.ledger),
+        personOf(parcel, view.ledger) ?? carrierName(parcel.carrier),
         binOf(parcel, view.ledger),
-        carrierName(parcel.carrier),
-        timeAgo(parcel.statusAt),
+        !days && timeAgo(parcel.statusAt),
       ]}
       end={<StandingPill parcel={parcel} />}
       onPress={() => router.navigate(`/packages/${parcel.id}`)}

@@ -2,9 +2,10 @@ import { isClosed, type Module, type Parcel } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { type ParcelStory, useParcelStory } from "../../store/parcel";
+import { useProfile } from "../../store/shift";
 import { ActionGrid } from "../ActionGrid";
 import { Awaiting } from "../Blank";
-import { Button } from "../Button";
+import { Button, IconButton } from "../Button";
 import { CustodyActions } from "../custody/CustodyActions";
 import { Notice } from "../Notice";
 import { Screen } from "../Screen";
@@ -42,11 +43,22 @@ function LoadedParcel({
   scannedFor?: Module;
 }): ReactNode {
   const { main, others, overlay } = useMoves(parcel);
+  const { modules } = useProfile();
+  const canReceive = modules.includes(parcel.module) && !parcel.orderId;
   const [scannedVersion] = useState(parcel.version);
   return (
     <>
       <Screen
         title="Package"
+        tools={
+          canReceive && (
+            <IconButton
+              icon="scan-outline"
+              label="Receive another package"
+              onPress={() => router.replace(`/packages/receive?module=${parcel.module}`)}
+            />
+          )
+        }
         footer={main && <Button {...main} />}
         gloved={parcel.module === "crossdock"}
       >

@@ -3,9 +3,11 @@ import { router } from "expo-router";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTask } from "../../hooks/useTask";
 import { goBack } from "../../lib/navigation";
+import { isLooseCarton } from "../../services/dockPiles";
 import { usePrompts } from "../../store/prompts";
 import { useProfile, useShift } from "../../store/shift";
 import type { Offer } from "../ActionGrid";
+import { AddToMasterSheet } from "../dock/AddToMasterSheet";
 import { AssignSheet } from "../mailroom/AssignSheet";
 import {
   CloseParcelDialog,
@@ -81,7 +83,12 @@ export function useMoves(parcel: Parcel): Moves {
       icon: "person-add-outline",
       onPress: show(AssignOne),
     },
-    { move: "held", label: "Hold", icon: "file-tray-full-outline", onPress: go("/mailroom/hold") },
+    {
+      move: "held",
+      label: parcel.status === "held" ? "Change bin" : "Hold",
+      icon: "file-tray-full-outline",
+      onPress: go("/mailroom/hold"),
+    },
     { move: "other", label: "Status event", icon: "flag-outline", onPress: go("/packages/status") },
     {
       move: "photo",
@@ -124,7 +131,15 @@ export function useMoves(parcel: Parcel): Moves {
   const allowed = offers.filter(
     ({ move }) => modules.includes(parcel.module) && mayMove(parcel, move, user),
   );
+  const canConsolidate =
+    modules.includes("crossdock") && isLooseCarton(parcel) && parcel.siteId === user.siteId;
+  const addToMaster: Offer = {
+    label: "Add to master",
+    icon: "layers-outline",
+    onPress: show(AddToMasterSheet),
+  };
   const main =
+    (canConsolidate ? addToMaster : undefined) ??
     (modules.includes("click_collect") ? orderStep(parcel) : undefined) ??
     allowed.find(({ move }) => move === expectedMove(parcel, user));
   return {
