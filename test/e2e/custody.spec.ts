@@ -77,24 +77,32 @@ test("an admin erases a deleted employee", async ({ acme, phone }) => {
   await expect(text(page, "Nobody found")).toBeVisible();
 });
 
-test("an admin erases a customer and excludes a relative's open order", async ({ acme, phone }) => {
-  const counter = await openCounter(acme);
-  const order = await counter.event(await counter.receive(), "returned", { note: "Cancelled" });
-  const relativeOrder = await counter.receive({
-    customerName: "Li Chen",
-    customerEmail: "",
-    customerPhone: order.customerPhone,
+test.describe("erasing a customer whose phone number is on an order under another name", () => {
+  let counter, otherOrder, page;
+  test.beforeEach(async ({ acme, phone }) => {
+    counter = await openCounter(acme);
+    const createReturnedOrder = async (fields) =>
+      counter.event(await counter.receive(fields), "returned", { note: "Cancelled" });
+    const contacts = { customerEmail: "", customerPhone: "07400 555123" };
+    await createReturnedOrder({ ...contacts, customerName: "Maya Chen" });
+    otherOrder = await createReturnedOrder({ ...contacts, customerName: "Li Chen" });
+    page = await phone(acme.admin, CUSTODY_PAGE);
+    await field(page, "Name, email, phone or order").fill("maya");
+    await tap(page, "Erase Maya Chen");
   });
-  const page = await phone(acme.admin, CUSTODY_PAGE);
 
-  await field(page, "Name, email, phone or order").fill("maya");
-  await tap(page, "Erase Maya Chen");
-  await expect(text(page, `Still open: ${relativeOrder.orderNo}`)).toBeVisible();
-  await expect(button(page, "Erase for good")).toBeDisabled();
-  await page.getByRole("checkbox", { name: /Li Chen/ }).click();
-  await tap(page, "Erase for good");
+  test("keeps that order by default", async () => {
+    await tap(page, "Erase for good");
 
-  await expect(text(page, "Erased from 1 order")).toBeVisible();
-  expect((await counter.read(order)).customerName).toBe("Erased customer");
-  expect((await counter.read(relativeOrder)).customerName).toBe("Li Chen");
+    await expect(text(page, "Erased from 1 order")).toBeVisible();
+    expect((await counter.read(otherOrder)).customerName).toBe("Li Chen");
+  });
+
+  test("erases that order if the admin ticks it", async () => {
+    await page.getByRole("checkbox", { name: /Li Chen/ }).click();
+    await tap(page, "Erase for good");
+
+    await expect(text(page, "Erased from 2 orders")).toBeVisible();
+    expect((await counter.read(otherOrder)).customerName).toBe("Erased customer");
+  });
 });

@@ -1,4 +1,10 @@
-import { countOf, type ErasableKind, erasureObstacle } from "@handtrail/domain";
+import {
+  countOf,
+  type ErasableKind,
+  erasureObstacle,
+  isSameName,
+  type Order,
+} from "@handtrail/domain";
 import { type ReactNode, useState } from "react";
 import { Text, View } from "react-native";
 import { font } from "../../../constants/tokens";
@@ -38,8 +44,18 @@ export function EraseDialog({
   const send = useAdminChange();
   const { toast } = usePrompts();
   const { data: plan, error, refetch } = useRemote(erasureCalls.plan(kind, id));
-  const [except, setExcept] = useState<string[]>([]);
+  const [checkedByOrderId, setCheckedByOrderId] = useState<Record<string, boolean>>({});
   const [fault, setFault] = useState<string>();
+
+  const { orders = [], openParcels = [] } = plan ?? {};
+  const others = orders.filter((order) => order.id !== id);
+  // Erasure is irreversible, so an order under a different name is opt-in.
+  const isChecked = (order: Order): boolean =>
+    checkedByOrderId[order.id] ?? isSameName(order.customerName, name);
+  const toggleOrder = (order: Order): void =>
+    setCheckedByOrderId({ ...checkedByOrderId, [order.id]: !isChecked(order) });
+  const except = others.filter((order) => !isChecked(order)).map((order) => order.id);
+
   const erase = useTask(
     async () => {
       const { orders, parcels } = await send(erasureCalls.erase(kind, id, except));
@@ -54,14 +70,8 @@ export function EraseDialog({
     (failure) => setFault(explain(failure)),
   );
 
-  const { orders = [], openParcels = [] } = plan ?? {};
-  const others = orders.filter((order) => order.id !== id);
   const openOrders = orders.filter((order) => !order.finishedAt && !except.includes(order.id));
   const obstacle = erasureObstacle(kind, [...openParcels, ...openOrders.map((it) => it.orderNo)]);
-  const toggle = (orderId: string): void =>
-    setExcept(
-      except.includes(orderId) ? except.filter((it) => it !== orderId) : [...except, orderId],
-    );
 
   return (
     <Dialog
@@ -91,8 +101,8 @@ export function EraseDialog({
       {others.length > 0 && (
         <View>
           <Text style={font.label}>
-            These orders have the same email or phone, and go too. Untick any that belong to someone
-            else.
+            These orders have the same email or phone. Tick those that are theirs, to erase them
+            too.
           </Text>
           {others.map((order) => (
             <Row
@@ -100,8 +110,8 @@ export function EraseDialog({
               icon="bag-handle-outline"
               title={order.customerName}
               facts={[order.orderNo, order.customerEmail, order.customerPhone]}
-              checked={!except.includes(order.id)}
-              onPress={() => toggle(order.id)}
+              checked={isChecked(order)}
+              onPress={() => toggleOrder(order)}
             />
           ))}
         </View>
