@@ -37,7 +37,7 @@ function asHtml(block: Block): Markup {
 
 /** Sets one list of blocks as both the plain and the branded part of a mail. */
 export function letter(to: string, sender: string, subject: string, blocks: Block[]): Mail {
-  const page = `margin: 0; padding: 16px; background: ${palette.page}; color: ${palette.text}; font: 15px/1.5 system-ui, Roboto, sans-serif`;
+  const page = `margin: 0; padding: 16px; background: ${palette.page}; color: ${palette.text}; font: 15px/1.5 system-ui, Roboto, sans-serif; word-break: break-word`;
   const band = `padding: 16px 24px; border-radius: 16px 16px 0 0; background: ${palette.tealDark}; color: ${palette.card}; font-size: 20px; font-weight: 800`;
   const card = `padding: 8px 24px 16px; border: 1px solid ${palette.rule}; border-radius: 0 0 16px 16px; background: ${palette.card}`;
   return {
@@ -46,6 +46,9 @@ export function letter(to: string, sender: string, subject: string, blocks: Bloc
     text: blocks.map(asText).filter(Boolean).join("\n\n"),
     html: html`<!doctype html>
       <html lang="en">
+        <head>
+          <meta name="viewport" content="width=device-width, initial-scale=1" />
+        </head>
         <body style="${page}">
           <div style="max-width: 480px; margin: 0 auto">
             <div style="${band}">${sender}</div>
