@@ -143,11 +143,11 @@ test("the manifest gives each carton's damage, and a partial weight as such", as
     expect(text).toContain(words);
 });
 
-test("a destination that the label cannot print is rejected before shipping", async () => {
+test.each(["東京都", "תל אביב"])("the unprintable destination %s is rejected", async (city) => {
   const master = await dan.loadAndClose(cartonNumbers(1));
 
-  const { body } = await dan.label(master, { destination: "Depot 4\n東京都千代田区" });
+  const { body } = await dan.label(master, { destination: `Depot 4\n${city}` });
 
-  expect(body.details.destination).toContain('cannot print "東"');
+  expect(body.details.destination).toContain(`cannot print "${city[0]}"`);
   expect((await dan.read(master)).status).toBe("closed");
 });

@@ -79,6 +79,8 @@ export function sealCommand(db: Database): Promise<void> {
 
 export async function resumeCommand(db: Database, options: Options): Promise<void> {
   const notary = notaryOn(db);
+  if (!options.reason)
+    throw new SetupError('--reason is required. Example: --reason "Restored after a disk failure"');
   const { reason } = parseInput(z.object({ reason: lineField(200).min(1, "Say why.") }), options);
   const formerKey = options["former-key"] && readPublicKey(options["former-key"]);
   for (const id of await companiesLostFrom(notary, await everyCompany(db))) {

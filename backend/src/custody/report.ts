@@ -18,7 +18,7 @@ import {
 } from "@handtrail/domain";
 import type { Caller } from "../auth/caller";
 import { drawQr } from "../pdf/barcodes";
-import { makePdf, numberPages, paperIn } from "../pdf/document";
+import { findUnprintableCharacter, makePdf, numberPages, paperIn } from "../pdf/document";
 import { printedTime } from "../pdf/text";
 import { imageIdOf } from "./dossier";
 import type { Proof } from "./proof";
@@ -114,6 +114,8 @@ function history(sheet: ReportSheet, { events }: Proof, time: Clock): void {
       },
       particulars && { text: particulars },
       note && { text: `“${note}”` },
+      findUnprintableCharacter(Object.values(keptDetails(link)).join(" ")) &&
+        warning("Some characters do not print correctly. The signed bundle has the exact text."),
       event.erased && aside("Personal details were erased."),
     ];
     const cells = [

@@ -6,7 +6,8 @@ import { readOutsideCopy } from "./outsideCopy";
 import { publicKeyOf, signatureHolds } from "./signing";
 
 const PAGE_SEALS = 500;
-const RESUME = "the operator can go on from here with: npm run admin -- resume-sealing";
+const RESUME =
+  "the operator can go on from here with: npm run admin -- resume-sealing --reason REASON";
 
 interface SealRow {
   number: number;

@@ -7,7 +7,8 @@ export function say(line: string): void {
 }
 
 export function readPublicKey(typed: string): string {
-  const key = hexField(32).safeParse(typed.replace(/[\s"]/g, "").toLowerCase()).data;
+  // Also accepts the whole JSON response of GET /api/custody/key.
+  const key = hexField(32).safeParse(typed.replace(/publicKey|[\s"{}:]/g, "").toLowerCase()).data;
   if (!key)
     throw new SetupError("A public key is 64 hex digits, as GET /api/custody/key gives it.");
   return key;

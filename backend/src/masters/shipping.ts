@@ -3,7 +3,7 @@ import type { Caller } from "../auth/caller";
 import { getSite } from "../company/sites";
 import type { Context } from "../context";
 import type { Sql } from "../db/database";
-import { findUnprintableCharacters } from "../pdf/document";
+import { findUnprintableCharacter } from "../pdf/document";
 import { perform, writing } from "../sync/writePath";
 import { keepConsignor } from "./consignors";
 import { masterById } from "./masterSql";
@@ -33,7 +33,7 @@ async function validateDestination(tx: Sql, companyId: string, leg: NextLeg): Pr
     await getSite(tx, companyId, leg.destinationSiteId);
     return;
   }
-  const [unprintable] = findUnprintableCharacters(leg.destination ?? "");
+  const unprintable = findUnprintableCharacter(leg.destination ?? "");
   if (unprintable) {
     refuseField(
       "destination",

@@ -37,12 +37,18 @@ function openFont(name: string): Font {
 const FONTS = { regular: openFont("DejaVuSans"), bold: openFont("DejaVuSans-Bold") };
 export type FontName = keyof typeof FONTS;
 
-/** Returns the distinct characters of `text` that have no glyph in one of the fonts. */
-export function findUnprintableCharacters(text: string): string[] {
-  const visibleCharacters = new Set(text.replace(/[\s\p{Cf}]/gu, ""));
-  return [...visibleCharacters].filter((character) =>
-    Object.values(FONTS).some((font) => !font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)),
-  );
+// The fonts have these glyphs, but pdfkit lays words out from left to right.
+const RIGHT_TO_LEFT_SCRIPT = /[\p{Script=Hebrew}\p{Script=Arabic}]/u;
+
+function isPrintable(character: string): boolean {
+  const codePoint = character.codePointAt(0) ?? 0;
+  const hasGlyph = Object.values(FONTS).every((font) => font.hasGlyphForCodePoint(codePoint));
+  return hasGlyph && !RIGHT_TO_LEFT_SCRIPT.test(character);
+}
+
+/** Returns the first visible character of `text` that a PDF would not show correctly. */
+export function findUnprintableCharacter(text: string): string | undefined {
+  return [...text.replace(/[\s\p{Cf}]/gu, "")].find((character) => !isPrintable(character));
 }
 
 interface PdfSetup {

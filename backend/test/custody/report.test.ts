@@ -34,6 +34,13 @@ test("the report counts unsealed events", async () => {
   expect(await readReport(await clerk.receive())).toContain("Sealed so far: 0 of 1 event.");
 });
 
+test("the report flags an event with text that it cannot print", async () => {
+  const warning = "do not print correctly";
+
+  expect(await readReport(await clerk.receive({ note: "From 王小明" }))).toContain(warning);
+  expect(reportText).not.toContain(warning);
+});
+
 test("page breaks drop no line of a long history", async () => {
   const parcel = await clerk.receive();
   const lines = Array.from({ length: 150 }, (_, index) => `line-${index}.`);
