@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { describe, expect, test } from "vitest";
+import { openCounter } from "../../../test/support/counter";
 import {
   createDeliveredParcel,
   fetchBundle,
@@ -65,6 +66,26 @@ describe("a bundle", () => {
     ]) {
       current = await ok(admin.event(current, type, fields));
       expectValidBundle(await fetchBundle(admin, current));
+    }
+  });
+
+  test("verifies after each kind of order event", async () => {
+    const company = await server.company();
+    const counter = await openCounter(company);
+    const secondBin = await company.addBin("2");
+    const addedParcel = await company.admin.receive({ module: "click_collect" });
+    let order = await ok(counter.notify(await counter.shelved(), ["email"]));
+    const parcels = [...order.packages, addedParcel];
+    for (const [type, fields] of [
+      ["parcel_added", { trackingNo: addedParcel.trackingNo }],
+      ["shelved", { locationId: secondBin.id }],
+      ["relocated", { locationId: secondBin.id }],
+      ["parcel_removed", { packageId: addedParcel.id }],
+      ["returned", { note: "Cancelled" }],
+    ]) {
+      order = await counter.event(order, type, fields);
+      for (const orderParcel of parcels)
+        expectValidBundle(await fetchBundle(company.admin, orderParcel));
     }
   });
 

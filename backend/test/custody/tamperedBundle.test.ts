@@ -46,7 +46,8 @@ const MUTATIONS = {
         events[index - 1]?.hash ?? null,
       );
   },
-  "removing an image": ({ images }, pickItem) => delete images[pickItem(Object.keys(images))],
+  "removing an image": ({ images }, pickItem) =>
+    Reflect.deleteProperty(images, pickItem(Object.keys(images))),
   "inserting an image"({ images }) {
     const bytes = Buffer.from("an image that no event references");
     images[hash("sha256", bytes)] = bytes.toString("base64");

@@ -99,7 +99,7 @@ const MUTATIONS = {
   },
   "removing a detail"({ event_details }, pickItem) {
     const { details } = pickItem(event_details);
-    delete details[pickItem(Object.keys(details))];
+    Reflect.deleteProperty(details, pickItem(Object.keys(details)));
   },
   "removing an event"(tables, pickItem) {
     const rows = pickEventRows(tables, pickItem(tables.events), pickItem);
