@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from "@handtrail/domain";
 import { afterEach, expect, test, vi } from "vitest";
+import { fetchBundle, runCronJob } from "../../test/support/custody";
 import { mailAfter } from "../../test/support/recipientMail";
 import { freePort } from "../../test/support/server";
 import { ok, unique } from "../../test/support/staff";
@@ -39,6 +40,18 @@ test("codes sent by SMS become valid while the mail server has not replied", asy
     { status: "sent" },
     { status: "sent" },
   ]);
+});
+
+test("sealing runs before a message retry that became due earlier", async () => {
+  gateway.answerWith = 503;
+  const order = await ok(counter.notify(await counter.shelved()));
+  gateway.answerWith = 202;
+  await context.db.rows("UPDATE graphile_worker._private_jobs SET run_at = now()");
+
+  await runCronJob(server, "seal_custody");
+
+  const { events } = await fetchBundle(acme.admin, order.packages[0]);
+  expect(events.at(-1)).toMatchObject({ event: { type: "notified" }, proof: null });
 });
 
 test("an SMS reminder is not repeated if the connection closes before the response", async () => {

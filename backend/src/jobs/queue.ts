@@ -16,6 +16,8 @@ interface Timing {
   /** A waiting job with the same key is replaced. */
   key?: string;
   attempts?: number;
+  /** Due jobs run in ascending order of priority. The default is 0. */
+  priority?: number;
 }
 
 /** Inside a transaction, the job exists only if that commits. */
@@ -26,7 +28,7 @@ export async function enqueue<Payload>(
   timing: Timing = {},
 ): Promise<void> {
   await sql.rows(
-    "SELECT FROM graphile_worker.add_job($1, $2::json, run_at => $3, job_key => $4, max_attempts => $5)",
-    [job.name, JSON.stringify(payload), timing.runAt, timing.key, timing.attempts],
+    "SELECT FROM graphile_worker.add_job($1, $2::json, run_at => $3, job_key => $4, max_attempts => $5, priority => $6)",
+    [job.name, JSON.stringify(payload), timing.runAt, timing.key, timing.attempts, timing.priority],
   );
 }

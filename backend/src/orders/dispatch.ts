@@ -32,6 +32,8 @@ import { sendMessage } from "./sendMessage";
 const FIRST_RETRY = 15 * SECOND;
 /** With the queue's growing pauses, these span about three and a half hours. */
 const RETRIES = 10;
+/** Retries that time out during an outage must not delay sealing and other jobs. */
+const LOW_PRIORITY = 1;
 const REMINDER_LEAD = 3 * DAY;
 /** How long one channel's result waits for the other's, so that one event can list both. */
 const CHANNEL_GRACE_PERIOD = 3 * SECOND;
@@ -58,7 +60,12 @@ function whyDead({ order, notice }: Standing, now: Date): string | undefined {
 }
 
 function schedule(tx: Sql, dispatch: Dispatch, at: number): Promise<void> {
-  const timing = { runAt: new Date(at), key: jobKeyOf(dispatch), attempts: RETRIES };
+  const timing = {
+    runAt: new Date(at),
+    key: jobKeyOf(dispatch),
+    attempts: RETRIES,
+    priority: LOW_PRIORITY,
+  };
   return enqueue(tx, dispatchJob, dispatch, timing);
 }
 
