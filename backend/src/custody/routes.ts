@@ -109,6 +109,7 @@ export const custodyRoutes: Route[] = [
     access: "admin",
     body: customerErasureSchema,
     reply: erasureTallySchema,
-    handle: ({ context, caller, id, body }) => eraseCustomer(context, caller, id, body.except),
+    handle: ({ context, caller, id, body }) =>
+      eraseCustomer(context, caller, id, body.otherOrderIds),
   }),
 ];

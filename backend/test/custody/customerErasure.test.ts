@@ -47,7 +47,10 @@ async function releaseOrder({ order, pin }) {
 test("erasure removes a customer's data from every table, file and log, across orders", async () => {
   const order = await releaseOrder(await counter.notified(CUSTOMER));
   await addPhoto(admin, order.packages[0]);
-  await createReturnedOrder({ customerName: "E. Tolhurst", customerPhone: CUSTOMER.customerPhone });
+  await createReturnedOrder({
+    customerName: "EVANDER TOLHURST",
+    customerPhone: CUSTOMER.customerPhone,
+  });
 
   expect(await eraseCustomer(order)).toEqual({ orders: 2, parcels: 2, images: 1 });
 
@@ -107,12 +110,22 @@ describe("with a relative's open order on the same phone number", () => {
     expect(plan.orders.map(({ id }) => id)).toEqual([order.id, relativeOrder.id]);
   });
 
-  test("erasure is refused", async () => {
-    await expect(eraseCustomer(order)).rejects.toThrow(`Still open: ${relativeOrder.orderNo}`);
+  test("erasure is refused if `otherOrderIds` lists the open order", async () => {
+    await expect(eraseCustomer(order, { otherOrderIds: [relativeOrder.id] })).rejects.toThrow(
+      `Still open: ${relativeOrder.orderNo}`,
+    );
   });
 
-  test("erasure skips the order listed in `except`", async () => {
-    await eraseCustomer(order, { except: [relativeOrder.id] });
+  test("erasure includes that order once it is closed and listed in `otherOrderIds`", async () => {
+    await counter.event(relativeOrder, "returned", { note: "Not collected" });
+
+    await eraseCustomer(order, { otherOrderIds: [relativeOrder.id] });
+
+    expect((await counter.read(relativeOrder)).customerName).toBe("Erased customer");
+  });
+
+  test("erasure skips the relative's order by default", async () => {
+    await eraseCustomer(order);
 
     expect((await counter.read(order)).customerName).toBe("Erased customer");
     expect((await counter.read(relativeOrder)).customerName).toBe("Li Chen");

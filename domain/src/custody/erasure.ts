@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { idField } from "../fields";
 import { LIMITS } from "../limits";
-import { orderSchema } from "../orders/order";
+import { type Order, orderSchema } from "../orders/order";
+import { isSameName } from "./personalDetails";
 
 /** What stands in place of an erased person's name. */
 export const ERASED_NAMES = { customer: "Erased customer", employee: "Erased employee" } as const;
@@ -19,9 +20,18 @@ export const erasurePlanSchema = z.object({
 export type ErasurePlan = z.infer<typeof erasurePlanSchema>;
 
 export const customerErasureSchema = z.object({
-  /** Orders in the plan that are somebody else's, such as a relative's with the same phone. */
-  except: z.array(idField).max(LIMITS.pageRows).default([]),
+  /** The plan's other orders to erase. Defaults to the result of `listDefaultOrderIds`. */
+  otherOrderIds: z.array(idField).max(LIMITS.pageRows).optional(),
 });
+
+/** Relatives share contact details, so an order under a different name is opt-in. */
+export function listDefaultOrderIds(orders: Order[]): string[] {
+  const [chosenOrder, ...otherOrders] = orders;
+  if (!chosenOrder) return [];
+  return otherOrders
+    .filter(({ customerName }) => isSameName(customerName, chosenOrder.customerName))
+    .map(({ id }) => id);
+}
 
 /** How many records lost details, and how many photos and signatures went. */
 export const erasureTallySchema = z.object({ orders: z.int(), parcels: z.int(), images: z.int() });

@@ -43,10 +43,10 @@ export const erasureCalls = {
     path: erasurePath(kind, id),
     reply: erasurePlanSchema,
   }),
-  erase: (kind: ErasableKind, id: string, except: string[]): Endpoint<ErasureTally> => ({
+  erase: (kind: ErasableKind, id: string, otherOrderIds: string[]): Endpoint<ErasureTally> => ({
     method: "POST",
     path: erasurePath(kind, id),
-    body: { except },
+    body: { otherOrderIds },
     timeout: 2 * MINUTE,
     reply: erasureTallySchema,
   }),

@@ -7,6 +7,7 @@ import {
   found,
   isSameName,
   LIMITS,
+  listDefaultOrderIds,
   listPhoneFormats,
   marksOf,
   refuse,
@@ -97,12 +98,13 @@ export function eraseCustomer(
   context: Context,
   caller: Caller,
   orderId: string,
-  except: string[],
+  otherOrderIds?: string[],
 ): Promise<ErasureTally> {
   const companyId = caller.company.id;
   return erasing(context, caller, "customer", async (tx, erasure) => {
     const plan = await customerPlan(tx, companyId, orderId, "FOR NO KEY UPDATE");
-    const orders = plan.orders.filter(({ id }, index) => index === 0 || !except.includes(id));
+    const selectedIds = otherOrderIds ?? listDefaultOrderIds(plan.orders);
+    const orders = plan.orders.filter(({ id }, index) => index === 0 || selectedIds.includes(id));
     const open = orders.flatMap(({ finishedAt, orderNo }) => (finishedAt ? [] : orderNo));
     requireNoneOpen("customer", open);
 

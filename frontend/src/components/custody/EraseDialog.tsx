@@ -2,7 +2,7 @@ import {
   countOf,
   type ErasableKind,
   erasureObstacle,
-  isSameName,
+  listDefaultOrderIds,
   type Order,
 } from "@handtrail/domain";
 import { type ReactNode, useState } from "react";
@@ -49,16 +49,16 @@ export function EraseDialog({
 
   const { orders = [], openParcels = [] } = plan ?? {};
   const others = orders.filter((order) => order.id !== id);
-  // Erasure is irreversible, so an order under a different name is opt-in.
+  const defaultOrderIds = listDefaultOrderIds(orders);
   const isChecked = (order: Order): boolean =>
-    checkedByOrderId[order.id] ?? isSameName(order.customerName, name);
+    checkedByOrderId[order.id] ?? defaultOrderIds.includes(order.id);
   const toggleOrder = (order: Order): void =>
     setCheckedByOrderId({ ...checkedByOrderId, [order.id]: !isChecked(order) });
-  const except = others.filter((order) => !isChecked(order)).map((order) => order.id);
+  const otherOrderIds = others.filter(isChecked).map((order) => order.id);
 
   const erase = useTask(
     async () => {
-      const { orders, parcels } = await send(erasureCalls.erase(kind, id, except));
+      const { orders, parcels } = await send(erasureCalls.erase(kind, id, otherOrderIds));
       const from =
         kind === "customer"
           ? countOf(orders, "order")
@@ -70,7 +70,9 @@ export function EraseDialog({
     (failure) => setFault(explain(failure)),
   );
 
-  const openOrders = orders.filter((order) => !order.finishedAt && !except.includes(order.id));
+  const openOrders = orders.filter(
+    (order) => !order.finishedAt && (order.id === id || isChecked(order)),
+  );
   const obstacle = erasureObstacle(kind, [...openParcels, ...openOrders.map((it) => it.orderNo)]);
 
   return (
