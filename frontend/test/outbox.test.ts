@@ -205,6 +205,15 @@ describe("images", () => {
     await wait(MINUTE);
     expect(phone.disk.files("images").map(String)).toEqual(["kept"]);
   });
+
+  test("an orphaned image is deleted even if its user signs out at once", async () => {
+    const phone = await memoryPhone(backend, backend.clerk);
+    await phone.shift.outbox.images.keep("orphan", dataUri("a signature"));
+    const { session } = await phone.restart();
+    await session.signOut();
+    await wait(MINUTE);
+    expect(phone.disk.files("images")).toEqual([]);
+  });
 });
 
 describe("storage", () => {

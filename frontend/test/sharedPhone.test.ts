@@ -1,5 +1,6 @@
 import { beforeEach, expect, test, vi } from "vitest";
 import { memoryBackend } from "../../test/support/memoryBackend";
+import { dataUri } from "../../test/support/memoryDevice";
 import { memoryPhone } from "../../test/support/memoryPhone";
 import { handIn, workLeftOn } from "../src/services/leftWork";
 
@@ -70,6 +71,15 @@ test("an admin hands in a deactivated user's work under both names, and nobody e
   const bothNames = { userName: "Cleo Clerk", handedInByName: "Ada Admin", applied: true };
   expect(backend.events).toMatchObject(Array(4).fill(bothNames));
   expect([await left(), phone.disk.files("images")]).toEqual([[], []]);
+});
+
+test("handing in an outbox deletes its orphaned images", async () => {
+  await phone.shift.outbox.images.keep("orphan", dataUri("a signature"));
+  await leaveWork();
+  backend.setActive(backend.clerk, false);
+  await phone.signIn(backend.admin);
+  await handIn(phone.shift, backend.clerk.id);
+  expect(phone.disk.files("images")).toEqual([]);
 });
 
 test("handed-in work that is refused becomes the admin's to apply again, under both names", async () => {

@@ -41,6 +41,8 @@ export function handIn(admin: Shift, onBehalfOf: string): Promise<number> {
       await outbox.imageUrisOf(parked),
     );
     await outbox.remove(parked);
+    // Orphaned images are otherwise deleted at sign-in, which this user can no longer do.
+    await outbox.sweep(await outbox.images.list());
     return countSaves(parked);
   });
 }

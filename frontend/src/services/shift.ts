@@ -85,8 +85,9 @@ export class Shift {
       outbox.load(),
       this.workingSet.load(),
     ]);
+    // Not cancelled by `close`: a user who signs out may never open this outbox again.
+    device.later(STRAY_GRACE, () => void outbox.sweep(images).catch(() => undefined));
     this.onClose.push(
-      device.later(STRAY_GRACE, () => void outbox.sweep(images).catch(() => undefined)),
       device.watchKeys(async (key) => {
         const change = await outbox.follow(key);
         // The other tab got through, so this one need not wait.
