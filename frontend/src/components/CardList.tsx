@@ -1,5 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
+import { Freeze } from "react-freeze";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
 import { useTask } from "../hooks/useTask";
@@ -7,7 +9,7 @@ import { Card } from "./Card";
 
 interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
-  "onEndReached" | "renderScrollComponent"
+  "drawDistance" | "onEndReached" | "onScroll" | "renderScrollComponent"
 > {
   items: readonly Item[];
   row(item: Item): ReactNode;
@@ -30,25 +32,35 @@ export function CardList<Item extends { id: string }>({
   ...list
 }: CardListProps<Item>): ReactNode {
   const refresh = useTask(async () => onRefresh?.());
+  // FlashList skips a row while both its item and `renderItem` keep their identity.
+  const renderItem = useCallback(
+    ({ item }: { item: Item }) => (
+      <Card flush style={styles.card}>
+        {row(item)}
+      </Card>
+    ),
+    [row],
+  );
+  // A browser hides an unfocused screen with `display: none`. Unless it is frozen, FlashList
+  // then measures every row as 0 high, and renders all of `items` to fill the viewport.
+  const isHidden = !useIsFocused() && process.env.EXPO_OS === "web";
   return (
-    <FlashList
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <Card flush style={styles.card}>
-          {row(item)}
-        </Card>
-      )}
-      ListHeaderComponent={<View style={header ? styles.header : styles.top}>{header}</View>}
-      ListEmptyComponent={<View>{blank}</View>}
-      ListFooterComponent={<View style={styles.header}>{footer}</View>}
-      // New rows come in at the top, where they should be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshing={refresh.busy}
-      onRefresh={onRefresh && refresh.run}
-      {...list}
-    />
+    <Freeze freeze={isHidden}>
+      <FlashList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        ListHeaderComponent={<View style={header ? styles.header : styles.top}>{header}</View>}
+        ListEmptyComponent={<View>{blank}</View>}
+        ListFooterComponent={<View style={styles.header}>{footer}</View>}
+        // New rows come in at the top, where they should be seen.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshing={refresh.busy}
+        onRefresh={onRefresh && refresh.run}
+        {...list}
+      />
+    </Freeze>
   );
 }
 

@@ -1,0 +1,37 @@
+import { randomUUID } from "node:crypto";
+import { expect, test } from "./fixtures";
+import { button, tap, text } from "./steps";
+
+const PARCEL_COUNT = 200;
+
+/** LONG-1000 is the most recent parcel, and so the first row. */
+function receiveParcels(clerk) {
+  const actions = Array.from({ length: PARCEL_COUNT }, (_, index) => {
+    const payload = { module: "internal_ops", trackingNo: `LONG-${1000 + index}` };
+    const at = new Date(Date.now() - index * 1000).toISOString();
+    return clerk.action("package.created", randomUUID(), payload, { at });
+  });
+  return clerk.sync(actions);
+}
+
+test("a list behind another screen stays virtualised", async ({ acme: { clerk }, phone }) => {
+  await receiveParcels(clerk);
+  const page = await phone(clerk);
+  await tap(page, /LONG-1000/);
+  await expect(text(page, "Cleo Clerk")).toBeVisible();
+  expect(await page.getByLabel(/^LONG-/).count()).toBeLessThan(PARCEL_COUNT / 4);
+});
+
+test("a list keeps its scroll position behind another screen", async ({
+  acme: { clerk },
+  phone,
+}) => {
+  await receiveParcels(clerk);
+  const page = await phone(clerk);
+  await button(page, /LONG-1000/).hover();
+  await page.mouse.wheel(0, 3600);
+  await tap(page, /LONG-1050/);
+  await expect(text(page, "Cleo Clerk")).toBeVisible();
+  await tap(page, "Back");
+  await expect(button(page, /LONG-1050/)).toBeInViewport();
+});
