@@ -20,6 +20,8 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 /** The form in which names are compared: lower case, without accents. */
 export function foldName(text: string): string {
+  // ASCII needs no `normalize`, which Hermes implements with a call into the platform.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .normalize("NFKD")

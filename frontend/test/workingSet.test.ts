@@ -47,6 +47,22 @@ test("a torn page is fetched again", async () => {
   expect(phone.shift.view.get().holdings.employees).toHaveLength(3);
 });
 
+test("a page whose rows have another release's shape is fetched again", async () => {
+  for (const files of phone.disk.folders.values())
+    for (const [name, text] of files) files.set(name, text.replaceAll('"desk"', '"room"'));
+  phone = await phone.restart();
+  await phone.sync();
+  expect(phone.shift.view.get().holdings.employees).toEqual([ann]);
+});
+
+test("the cached parcel list includes each newly queued receive", async () => {
+  backend.fail();
+  for (const expectedCount of [1, 2]) {
+    await phone.receive();
+    expect(phone.shift.view.get().parcels()).toHaveLength(expectedCount);
+  }
+});
+
 test("the journal stays short, and loses nothing by it", async () => {
   for (let i = 0; i < 250; i++) {
     backend.addBin(String(i));

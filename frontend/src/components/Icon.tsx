@@ -1,13 +1,13 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { Tone } from "@handtrail/domain";
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { corner, palette, tones } from "../../constants/tokens";
 
 export type IconName = ComponentProps<typeof Ionicons>["name"];
 
 /** Always beside words or a label, so screen readers skip it. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = palette.secondary,
@@ -17,9 +17,10 @@ export function Icon({
   color?: string;
 }): ReactNode {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});
 
-export function IconSquare({
+/** Memoised like `Icon`: a recycled list row usually keeps its icons. */
+export const IconSquare = memo(function IconSquare({
   name,
   tone = "brand",
   size = 40,
@@ -34,7 +35,7 @@ export function IconSquare({
       <Icon name={name} size={size / 2} color={tones[tone].text} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   square: { alignItems: "center", justifyContent: "center" },

@@ -2,22 +2,22 @@ import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import {
   type ComponentProps,
   type ReactNode,
+  type Ref,
   useDeferredValue,
   useMemo,
   useRef,
   useState,
 } from "react";
 import { Keyboard, type TextInput } from "react-native";
-import { CardList, ListTools } from "./CardList";
+import { ListTools } from "./CardList";
 import { useScannableField } from "./scan/useScannableField";
 import { betweenScans } from "./scan/WedgeInput";
 import { SearchBox } from "./SearchBox";
+import { SearchResultList } from "./SearchResultList";
 import { Sheet } from "./Sheet";
 
-interface PickerSheetProps<Item> extends Pick<ComponentProps<typeof Sheet>, "title" | "onClose"> {
+interface SearchProps<Item> {
   searchLabel: string;
-  /** Opens with the keyboard up, for a list too long to scroll. */
-  typeFirst?: boolean;
   find(query: string): Item[];
   row(item: Item): ReactNode;
   blank(query: string): ReactNode;
@@ -29,28 +29,26 @@ interface PickerSheetProps<Item> extends Pick<ComponentProps<typeof Sheet>, "tit
   onScan?(raw: string): unknown;
 }
 
-/** A sheet in which to search a list and pick from it. */
-export function PickerSheet<Item extends { id: string }>({
+/** Owns the query, so that a keystroke does not re-render the sheet around it. */
+function SearchPanel<Item extends { id: string }>({
   searchLabel,
-  typeFirst,
   find,
   row,
   blank,
   header,
   footer,
   onScan,
-  ...sheet
-}: PickerSheetProps<Item>): ReactNode {
+  inputRef,
+}: SearchProps<Item> & { inputRef: Ref<TextInput> }): ReactNode {
   const [value, onChangeText] = useState("");
   const typing = useScannableField({ value, onChangeText, onScan, onEnter: Keyboard.dismiss });
-  const search = useRef<TextInput>(null);
   const scrollable = useBottomSheetScrollableCreator();
   // The rows follow the keys, and never hold one up.
   const query = useDeferredValue(value.trim());
   const list = useMemo(() => {
     const items = find(query);
     return (
-      <CardList
+      <SearchResultList
         items={items}
         row={row}
         blank={blank(query)}
@@ -61,13 +59,38 @@ export function PickerSheet<Item extends { id: string }>({
   }, [query, find, row, blank, footer, scrollable]);
 
   return (
-    // Focused only once it is up: a browser would scroll the page to a field that is still below it.
-    <Sheet {...sheet} onOpened={() => typeFirst && betweenScans(() => search.current?.focus())}>
+    <>
       <ListTools>
         {header}
-        <SearchBox {...typing} label={searchLabel} ref={search} />
+        <SearchBox {...typing} label={searchLabel} ref={inputRef} />
       </ListTools>
       {list}
+    </>
+  );
+}
+
+interface PickerSheetProps<Item>
+  extends SearchProps<Item>, Pick<ComponentProps<typeof Sheet>, "title" | "onClose"> {
+  /** Opens with the keyboard up, for a list too long to scroll. */
+  typeFirst?: boolean;
+}
+
+/** A sheet in which to search a list and pick from it. */
+export function PickerSheet<Item extends { id: string }>({
+  title,
+  onClose,
+  typeFirst,
+  ...searchProps
+}: PickerSheetProps<Item>): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+  return (
+    // Focused only once it is up: a browser would scroll the page to a field that is still below it.
+    <Sheet
+      title={title}
+      onClose={onClose}
+      onOpened={() => typeFirst && betweenScans(() => inputRef.current?.focus())}
+    >
+      <SearchPanel {...searchProps} inputRef={inputRef} />
     </Sheet>
   );
 }

@@ -16,6 +16,7 @@ export interface LostWork {
 
 export function lostWorkIn({ items, holdings }: WorkView): LostWork[] {
   const lost = lostIn(items);
+  if (lost.size === 0) return [];
   const byRecord = new Map<string, LostWork>();
   for (const item of items) {
     const { action, parked, settled } = item;

@@ -1,19 +1,19 @@
 import { type Employee, foldName, searchWords } from "@handtrail/domain";
 
-const folded = new WeakMap<Employee, string>();
+/**
+ * Returns a function that finds the employees whose name or department contains every word of a
+ * query, sorted by name. Normalising and sorting happen once here, not on each keystroke.
+ */
+export function createEmployeeSearch(employees: Employee[]): (query: string) => Employee[] {
+  const entries = employees
+    .filter(({ archived }) => !archived)
+    .map((employee) => ({ employee, text: foldName(`${employee.name} ${employee.department}`) }))
+    .sort((left, right) => (left.text < right.text ? -1 : 1));
 
-function textOf(employee: Employee): string {
-  const text = folded.get(employee) ?? foldName(`${employee.name} ${employee.department}`);
-  folded.set(employee, text);
-  return text;
-}
-
-/** The employees whose name or department holds every word of a query, by name. */
-export function findEmployees(employees: Employee[], query: string): Employee[] {
-  const words = searchWords(query);
-  return employees
-    .filter(
-      (employee) => !employee.archived && words.every((word) => textOf(employee).includes(word)),
-    )
-    .sort((a, b) => (textOf(a) < textOf(b) ? -1 : 1));
+  return (query) => {
+    let matches = entries;
+    for (const word of searchWords(query))
+      matches = matches.filter(({ text }) => text.includes(word));
+    return matches.map(({ employee }) => employee);
+  };
 }

@@ -1,9 +1,22 @@
 import { changesSchema, type Ledger, RECENT, type Table } from "@handtrail/domain";
 import { z } from "zod";
 
+/**
+ * Validates only the first row of a stored array, which detects a release with another row shape.
+ * Every row was validated when the server sent it; doing so again would dominate a cold start.
+ */
+function createSampledSchema<Row>(rowsSchema: z.ZodType<Row[]>): z.ZodType<Row[]> {
+  return z.custom<Row[]>(
+    (rows) => Array.isArray(rows) && rowsSchema.safeParse(rows.slice(0, 1)).success,
+  );
+}
+
 /** Records that the phone has heard of: a page of the change feed, or part of an answer. */
 export const heardSchema = changesSchema
   .extend({
+    packages: createSampledSchema(changesSchema.shape.packages),
+    orders: createSampledSchema(changesSchema.shape.orders),
+    employees: createSampledSchema(changesSchema.shape.employees),
     aliases: z.array(z.object({ id: z.string(), recordId: z.string() })),
     /** The cursor that the page follows. */
     follows: z.string().nullable(),

@@ -62,13 +62,14 @@ export function foresee(
 interface Overlay {
   ledger: Draft;
   items: readonly OutboxItem[];
+  /** Cache of `WorkView.parcels`, cleared when an action is added to `ledger`. */
+  parcels?: Parcel[];
 }
 
 /** What screens show: the server's last state, with the pending actions laid over it. */
 export class WorkView {
   private overlay?: Overlay;
-  private laid?: Draft;
-  private parcelList?: Parcel[];
+  private currentOverlay?: Overlay;
 
   constructor(
     readonly profile: Profile,
@@ -81,9 +82,8 @@ export class WorkView {
       this.overlay = earlier.overlay;
   }
 
-  /** Worked out when first asked for, since a long sync makes many views that nobody sees. */
   get ledger(): Draft {
-    return (this.laid ??= this.layOver());
+    return this.getOverlay().ledger;
   }
 
   parcel(id: string): Parcel | undefined {
@@ -96,10 +96,11 @@ export class WorkView {
 
   /** This site's open and recently finished parcels, in no order. */
   parcels(): Parcel[] {
-    this.parcelList ??= merged(this.holdings.ledger.packages, this.ledger.packages).filter(
+    const overlay = this.getOverlay();
+    overlay.parcels ??= merged(this.holdings.ledger.packages, overlay.ledger.packages).filter(
       this.isHere,
     );
-    return this.parcelList;
+    return overlay.parcels;
   }
 
   orders(): Order[] {
@@ -126,7 +127,12 @@ export class WorkView {
       .map((entry) => eventOf(entry));
   }
 
-  private layOver(): Draft {
+  /** Computed lazily, because a long sync creates many views that no screen reads. */
+  private getOverlay(): Overlay {
+    return (this.currentOverlay ??= this.applyPendingActions());
+  }
+
+  private applyPendingActions(): Overlay {
     const { items } = this;
     // A new scan is laid on top, so that it costs the same however long the queue is.
     const grew = this.overlay?.items.every(
@@ -141,8 +147,9 @@ export class WorkView {
         !lost.has(action.id) && ACTION_INPUTS[action.type].safeParse(action.payload).data;
       if (payload) ledger.absorb(foresee({ ...action, payload }, ledger, this.profile).writes);
     }
+    if (items.length > this.overlay.items.length) this.overlay.parcels = undefined;
     this.overlay.items = items;
-    return ledger;
+    return this.overlay;
   }
 
   private readonly isHere = ({ siteId }: { siteId: string }): boolean =>

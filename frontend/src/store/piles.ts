@@ -12,7 +12,8 @@ export function useMailroomPiles(): Record<MailroomPile, Parcel[]> {
   const { device } = useShift();
   const view = useWorkView();
   const today = startOfToday(view.profile.company.timezone);
-  return useMemo(() => mailroomPiles(view.parcels(), today, device.now()), [view, today, device]);
+  const parcels = view.parcels();
+  return useMemo(() => mailroomPiles(parcels, today, device.now()), [parcels, today, device]);
 }
 
 /** The parcels on this user's trolley. */

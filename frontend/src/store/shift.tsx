@@ -77,10 +77,19 @@ export function useOffline(): boolean {
   return useSyncExternalStore(link.subscribe, () => link.get().offline);
 }
 
-const deaf = (): (() => void) => () => undefined;
+const skipSubscription = (): (() => void) => () => undefined;
 
-/** The records as they stand. Screens behind the one in front rest until they are shown again. */
-export function useWorkView(): WorkView {
+/**
+ * Re-renders only when the result of `select` changes identity, and only while the screen is
+ * focused. `select` must return a primitive or an object that the view already holds.
+ */
+export function useWorkViewSelector<T>(select: (view: WorkView) => T): T {
   const { view } = useShift();
-  return useSyncExternalStore(useIsFocused() ? view.subscribe : deaf, view.get);
+  const subscribe = useIsFocused() ? view.subscribe : skipSubscription;
+  return useSyncExternalStore(subscribe, () => select(view.get()));
+}
+
+/** The current records, including pending actions. */
+export function useWorkView(): WorkView {
+  return useWorkViewSelector((view) => view);
 }

@@ -1,12 +1,13 @@
-import { useSyncExternalStore } from "react";
+import { useMemo, useSyncExternalStore } from "react";
 import { lostWorkIn } from "../services/attention";
 import { countSaves } from "../services/outboxItem";
+import { useObserved } from "./session";
 import { useShift } from "./shift";
 
 /** How many things the user did that the server has yet to hear of. */
 export function usePendingCount(): number {
-  const { outbox } = useShift();
-  return useSyncExternalStore(outbox.items.subscribe, () => countSaves(outbox.pending()));
+  const items = useObserved(useShift().outbox.items);
+  return useMemo(() => countSaves(items.filter(({ parked }) => !parked)), [items]);
 }
 
 /** How many records are under "Needs attention". */

@@ -5,18 +5,19 @@ import {
   type StorageLocation,
   whereabouts,
 } from "@handtrail/domain";
-import { type ReactNode, useState } from "react";
-import { findEmployees } from "../../services/directorySearch";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
+import { createEmployeeSearch } from "../../services/directorySearch";
 import { useBins } from "../../store/bins";
 import { useEmployeeEditor, useLocationEditor } from "../../store/directory";
-import { useProfile, useWorkView } from "../../store/shift";
+import { useProfile, useWorkView, useWorkViewSelector } from "../../store/shift";
 import { Blank, Loading } from "../Blank";
 import { Button, ButtonRow, IconButton } from "../Button";
-import { CardList, ListTools } from "../CardList";
+import { ListTools } from "../CardList";
 import type { IconName } from "../Icon";
 import { Row } from "../Row";
 import { Screen } from "../Screen";
 import { SearchBox } from "../SearchBox";
+import { SearchResultList } from "../SearchResultList";
 import { BinRow } from "./BinRow";
 import { EmployeeDialog } from "./EmployeeDialog";
 import { LocationDialog } from "./LocationDialog";
@@ -46,19 +47,25 @@ function KeptList<Item extends { id: string }>({
   const { complete } = useWorkView().holdings;
   const [query, setQuery] = useState("");
   const [editing, setEditing] = useState<{ item?: Item }>();
-  const buttonsFor = (item: Item): ReactNode => (
-    <ButtonRow>
-      <IconButton
-        icon="create-outline"
-        label={`Edit ${nameOf(item)}`}
-        onPress={() => setEditing({ item })}
-      />
-      <IconButton
-        icon="trash-outline"
-        label={`Delete ${nameOf(item)}`}
-        onPress={() => onRemove(item)}
-      />
-    </ButtonRow>
+  const items = useMemo(() => find(query), [find, query]);
+  const renderRow = useCallback(
+    (item: Item) =>
+      row(
+        item,
+        <ButtonRow>
+          <IconButton
+            icon="create-outline"
+            label={`Edit ${nameOf(item)}`}
+            onPress={() => setEditing({ item })}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={`Delete ${nameOf(item)}`}
+            onPress={() => onRemove(item)}
+          />
+        </ButtonRow>,
+      ),
+    [row, nameOf, onRemove],
   );
   return (
     <Screen
@@ -69,9 +76,9 @@ function KeptList<Item extends { id: string }>({
       <ListTools>
         <SearchBox label={`Search ${noun}s`} value={query} onChangeText={setQuery} />
       </ListTools>
-      <CardList
-        items={find(query)}
-        row={(item) => row(item, buttonsFor(item))}
+      <SearchResultList
+        items={items}
+        row={renderRow}
         blank={
           complete ? (
             <Blank
@@ -90,13 +97,14 @@ function KeptList<Item extends { id: string }>({
 }
 
 export function EmployeeList(): ReactNode {
-  const { employees } = useWorkView().holdings;
+  const employees = useWorkViewSelector(({ holdings }) => holdings.employees);
+  const findEmployees = useMemo(() => createEmployeeSearch(employees), [employees]);
   return (
     <KeptList<Employee>
       title="Employees"
       noun="employee"
       icon="people-outline"
-      find={(query) => findEmployees(employees, query)}
+      find={findEmployees}
       nameOf={({ name }) => name}
       row={(employee, buttons) => (
         <Row

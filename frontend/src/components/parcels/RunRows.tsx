@@ -6,7 +6,7 @@ import { corner, font, palette, space, tones } from "../../../constants/tokens";
 import { useTask } from "../../hooks/useTask";
 import { signalScan } from "../../lib/feedback";
 import type { Arrival, ReceivingRun, Snag } from "../../services/receivingRun";
-import { useWorkView } from "../../store/shift";
+import { useProfile, useWorkViewSelector } from "../../store/shift";
 import { Button, IconButton } from "../Button";
 import { Row } from "../Row";
 import { SIGNAL_TONES } from "../scan/useScanQueue";
@@ -30,7 +30,9 @@ export const ArrivalRow = memo(function ArrivalRow({
   arrival: Arrival;
   run: ReceivingRun;
 }): ReactNode {
-  const view = useWorkView();
+  const { user } = useProfile();
+  const parcel = useWorkViewSelector((view) => view.parcel(arrival.id));
+  const personName = useWorkViewSelector(({ ledger }) => parcel && personOf(parcel, ledger));
   const { id, trackingNo } = arrival;
   const undo = useTask(() => run.undo(arrival));
   const title = <TrackingNumber value={trackingNo} />;
@@ -38,7 +40,6 @@ export const ArrivalRow = memo(function ArrivalRow({
     const facts = ["Undone. Scan it again to receive it."];
     return <Row icon="arrow-undo-outline" tone="neutral" title={title} facts={facts} />;
   }
-  const parcel = view.parcel(id);
   // The server knows more numbers than the phone, so it may still find a scan to be a duplicate.
   if (!parcel) {
     const facts = ["Not accepted. See “Needs attention” in Settings."];
@@ -53,7 +54,7 @@ export const ArrivalRow = memo(function ArrivalRow({
           {...(isTwin && { icon: "copy-outline", tone: "warning", caption: "Duplicate" })}
           title={title}
           facts={[
-            parcel.addressee ? `Unknown: ${parcel.addressee}` : personOf(parcel, view.ledger),
+            parcel.addressee ? `Unknown: ${parcel.addressee}` : personName,
             carrierName(parcel.carrier),
           ]}
           end={false}
@@ -61,7 +62,7 @@ export const ArrivalRow = memo(function ArrivalRow({
         />
       }
     >
-      {mayMove(parcel, "assigned", view.profile.user) && (
+      {mayMove(parcel, "assigned", user) && (
         <IconButton
           icon="person-add-outline"
           label={`Assign ${trackingNo}`}
