@@ -18,17 +18,20 @@ import { dropDatabase, ensureDatabase } from "./postgres";
 const DATABASE_NAME = "handtrail_dev";
 const EXPO_PORT = 8081;
 
-function lanAddress(): string {
+function getLanAddress(): string {
+  const { REACT_NATIVE_PACKAGER_HOSTNAME } = environment();
+  if (REACT_NATIVE_PACKAGER_HOSTNAME) return REACT_NATIVE_PACKAGER_HOSTNAME;
   const network = Object.values(networkInterfaces())
     .flat()
     .find((each) => each?.family === "IPv4" && !each.internal);
-  if (!network) throw new SetupError("This computer is on no network that a phone could reach.");
+  if (!network)
+    throw new SetupError("--lan needs a network interface with an external IPv4 address.");
   return network.address;
 }
 
 runCommand(async () => {
   const { lan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
-  const host = lan ? lanAddress() : "127.0.0.1";
+  const host = lan ? getLanAddress() : "127.0.0.1";
   const { PORT = "3000" } = environment();
   if (wasSeedInterrupted()) await dropDatabase(DATABASE_NAME);
   const settings = readSettings(settingsSchema, {
@@ -83,7 +86,7 @@ runCommand(async () => {
     ["Admin console", `${app}/console`],
     ["Mail and texts", inboxUrl],
     ["API", `${settings.PUBLIC_URL}/api`],
-    ["A real phone", lan ? `${expoGo} in Expo Go` : "npm run dev -- --lan"],
+    ["A real phone", lan ? `${expoGo} (see docs/phone-apps.md)` : "npm run dev -- --lan"],
   ];
   console.log(`\nHandtrail is running.\n`);
   for (const [name = "", address] of lines) console.log(`  ${name.padEnd(16)}${address}`);
