@@ -169,6 +169,12 @@ describe("a file that cannot be read is refused with the cause", () => {
       413,
       "unpacks to more",
     ],
+    [
+      "a sparse sheet that passes the grid check and exceeds the converter's heap limit",
+      withPart(WORKBOOK, SHEET, (xml) => xml.replace('<row r="3"', "<row r='999999999'")),
+      413,
+      "unpacks to more",
+    ],
     ["half a workbook", WORKBOOK.subarray(0, 900), 422, "damaged"],
     ["another archive", zipSync({ "a.txt": new Uint8Array(3) }), 422, "not an Excel workbook"],
     ["an .xls", Buffer.from("d0cf11e0a1b11ae1", "hex"), 422, "old .xls"],

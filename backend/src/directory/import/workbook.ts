@@ -7,6 +7,7 @@ import { IMPORT_UNPACKED_BYTES, LIMITS, MINUTE, Refusal } from "@handtrail/domai
 import yauzl from "yauzl";
 import { z } from "zod";
 import { faultCode } from "../../db/faults";
+import { exceedsGridLimit } from "./gridSize";
 import type { Sheet } from "./sheet";
 
 const PART_START = Buffer.from("PK\x03\x04");
@@ -70,7 +71,8 @@ async function inspect(file: Buffer): Promise<string> {
     // This fails at the first byte beyond the size that the index gave.
     const content = await zip.openReadStreamPromise(part);
     if (part.fileName === "xl/styles.xml") styles = await text(content);
-    else await finished(content.resume());
+    else if (!part.fileName.startsWith("xl/worksheets/")) await finished(content.resume());
+    else if (await exceedsGridLimit(content)) throw oversized();
   }
   if (file.includes(PART_START, end)) throw damaged();
   return styles;
