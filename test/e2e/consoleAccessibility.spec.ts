@@ -16,6 +16,7 @@ const PAGE_TITLES = [
   "Sites",
   "Company",
   "Set up a phone",
+  "Custody",
   "Admin log",
   "Overview",
 ];

@@ -5,7 +5,8 @@ import { assign, button, deliver, openTab, receive, tap, text } from "./steps";
 
 const BUNDLE_DIRECTORY = "frontend/dist/_expo/static/js/web";
 const CONSOLE_BUNDLE_URL = /\/consoleBundle-\w+\.js$/;
-const CONSOLE_ONLY_TEXT = "Set up Handtrail";
+/** The title suffix in ConsolePage, which every console page imports. The minifier escapes "·". */
+const CONSOLE_ONLY_TEXT = "\\xb7 Handtrail";
 
 /** Returns the concatenated source of every script that `page` has requested. */
 function readLoadedScripts(page) {

@@ -193,6 +193,8 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 72, paddingVertical: space.md, textAlignVertical: "top" },
   picker: {
+    // An HTML select does not inherit the font.
+    fontFamily: "System",
     marginRight: space.sm,
     paddingHorizontal: space.sm,
     borderWidth: 0,

@@ -1,1 +1,3 @@
-export { CustodyPage as default } from "../../../src/components/console/custody/CustodyPage";
+import { createConsoleRoute } from "../../../src/components/console/createConsoleRoute";
+
+export default createConsoleRoute("CustodyPage");

@@ -3,6 +3,7 @@ export { CompanyPage } from "./company/CompanyPage";
 export { LogPage } from "./company/LogPage";
 export { SitesPage } from "./company/SitesPage";
 export { ConsoleShell } from "./ConsoleShell";
+export { CustodyPage } from "./custody/CustodyPage";
 export { OverviewPage } from "./overview/OverviewPage";
 export { UsersPage } from "./people/UsersPage";
 export { MasterListPage, MasterPage } from "./records/MasterPages";
