@@ -30,7 +30,7 @@ interface OpenCall<Body, Query> {
   response: Response;
 }
 
-export interface Call<Body = unknown, Query = unknown> extends OpenCall<Body, Query> {
+interface Call<Body = unknown, Query = unknown> extends OpenCall<Body, Query> {
   caller: Caller;
   /** The id in the path. */
   id: string;

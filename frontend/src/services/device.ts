@@ -1,5 +1,5 @@
 /** The part of AsyncStorage that we use. */
-export interface KeyValues {
+interface KeyValues {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiSet(pairs: [string, string][]): Promise<void>;

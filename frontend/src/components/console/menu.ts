@@ -1,7 +1,7 @@
 import { type Module, moduleSchema } from "@handtrail/domain";
 import type { IconName } from "../Icon";
 
-export const CONSOLE_HOME = "/console";
+const CONSOLE_HOME = "/console";
 
 export interface MenuEntry {
   label: string;
