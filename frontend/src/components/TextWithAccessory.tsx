@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // No flexShrink: Yoga ignores the flexBasis of a sole child that both grows and shrinks.
+  text: { flexGrow: 1, maxWidth: "100%", gap: 2 },
 });
