@@ -6,11 +6,11 @@ import { space } from "../../../constants/tokens";
 import { explain } from "../../hooks/useTask";
 import { goBack } from "../../lib/navigation";
 import { isAuxiliaryBarcode } from "../../services/cameraScanFilter";
-import { type Addressing, ReceivingRun } from "../../services/receivingRun";
+import { type Addressing, ReceivingRun, type RunState } from "../../services/receivingRun";
 import { useWarmDirectory } from "../../store/piles";
 import { usePrompts } from "../../store/prompts";
 import { useObserved } from "../../store/session";
-import { useShift, useWorkView } from "../../store/shift";
+import { useShift, useWorkView, useWorkViewSelector } from "../../store/shift";
 import { Blank } from "../Blank";
 import { Button } from "../Button";
 import { CardList, ListTools } from "../CardList";
@@ -27,6 +27,11 @@ import { numberEnding } from "./TrackingNumber";
 
 interface RunProps {
   run: ReceivingRun;
+}
+
+/** Re-renders only when the result of `selectValue` changes. */
+function useRunState<Value>(run: ReceivingRun, selectValue: (state: RunState) => Value): Value {
+  return useSyncExternalStore(run.state.subscribe, () => selectValue(run.state.get()));
 }
 
 /** Every scan ends as a line of the list, since a notice would be gone with the next one. */
@@ -69,7 +74,7 @@ function RunFrame({
 }
 
 function CarrierChoice({ run }: RunProps): ReactNode {
-  const carrier = useSyncExternalStore(run.state.subscribe, () => run.state.get().carrier);
+  const carrier = useRunState(run, (state) => state.carrier);
   return (
     <ChoiceBox
       hideLabel
@@ -82,9 +87,9 @@ function CarrierChoice({ run }: RunProps): ReactNode {
 }
 
 function AddressingChoice({ run }: RunProps): ReactNode {
-  const { addressing, lastRecipientId = "" } = useObserved(run.state);
-  const last = useWorkView().ledger.employees.get(lastRecipientId);
-  useWarmDirectory();
+  const addressing = useRunState(run, (state) => state.addressing);
+  const lastRecipientId = useRunState(run, (state) => state.lastRecipientId);
+  const last = useWorkViewSelector(({ ledger }) => ledger.employees.get(lastRecipientId ?? ""));
   return (
     <Chips
       fullBleed
@@ -131,6 +136,7 @@ function RecipientQuestion({
 }: RunProps & { onScan(raw: string): unknown }): ReactNode {
   const { unnamed, snags } = useObserved(run.state);
   const view = useWorkView();
+  useWarmDirectory();
   const id = unnamed.find((each) => view.parcel(each));
   const parcel = id && view.parcel(id);
   if (!parcel) return null;
@@ -159,7 +165,7 @@ function RecipientQuestion({
 function useUnresolvedScanGuard(run: ReceivingRun): void {
   const navigation = useNavigation();
   const { ask } = usePrompts();
-  const scanCount = useSyncExternalStore(run.state.subscribe, () => run.state.get().snags.length);
+  const scanCount = useRunState(run, (state) => state.snags.length);
   usePreventRemove(scanCount > 0, async ({ data }) => {
     const isConfirmed = await ask({
       title: `${countOf(scanCount, "scan")} to check`,
@@ -204,7 +210,9 @@ export function RunScreen({ module }: { module: Module }): ReactNode {
         </ListTools>
         <RunLines run={run} />
       </RunFrame>
-      <RecipientQuestion run={run} onScan={(raw) => scanner.current?.take({ raw })} />
+      {module === "internal_ops" && (
+        <RecipientQuestion run={run} onScan={(raw) => scanner.current?.take({ raw })} />
+      )}
     </>
   );
 }
