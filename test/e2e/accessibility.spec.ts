@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { binCode } from "@handtrail/domain";
 import { otherPin } from "../support/counter";
 import { dockAt, dockHand } from "../support/dock";
+import { photo } from "../support/images";
 import { ok } from "../support/staff";
 import { expectAccessible } from "./axe";
 import { test } from "./counterFixtures";
@@ -134,7 +135,11 @@ test("Accessibility: photos and damage", async ({ acme, phone }) => {
   const parcel = await createAssignedParcel(acme);
   const page = await phone(acme.clerk, { path: `/packages/${parcel.id}` });
   await tap(page, "Photo & damage");
-  await tap(page, "Take photo");
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    tap(page, "Choose photo"),
+  ]);
+  await fileChooser.setFiles({ name: "damage.jpg", mimeType: "image/jpeg", buffer: await photo() });
   await page.getByRole("switch", { name: "Damaged" }).click();
   await auditScreen(page, "1 of 5");
   await tap(page, "Save");
