@@ -1,18 +1,19 @@
+import { useSegments } from "expo-router";
 import { createContext, type ReactNode, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { corner, lift, space } from "../../constants/tokens";
+import { corner, lift, space, target } from "../../constants/tokens";
 import { Notice, type NoticeProps } from "./Notice";
 
 export const ToastContext = createContext<NoticeProps | undefined>(undefined);
 
-/** Draws the current toast, if there is one, at the top of a full-window parent. */
-export function Toast(): ReactNode {
-  const toast = useContext(ToastContext);
+function VisibleToast(toast: NoticeProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  if (!toast) return null;
+  const routeSegments: string[] = useSegments();
+  // Screens other than the tabs have a back button, which stays visible.
+  const left = routeSegments.includes("(tabs)") ? space.sm : target.glove;
   return (
-    <View style={[styles.container, { top: top + space.xs }]}>
+    <View style={[styles.container, { top: top + space.xs, left }]}>
       <View style={styles.toast}>
         <Notice {...toast} />
       </View>
@@ -20,11 +21,16 @@ export function Toast(): ReactNode {
   );
 }
 
+/** Draws the current toast, if there is one, at the top of a full-window parent. */
+export function Toast(): ReactNode {
+  const toast = useContext(ToastContext);
+  return toast && <VisibleToast {...toast} />;
+}
+
 const styles = StyleSheet.create({
   // Over the title bar, clear of the main action. Touches pass through it.
   container: {
     position: "absolute",
-    left: space.sm,
     right: space.sm,
     alignItems: "flex-end",
     pointerEvents: "none",

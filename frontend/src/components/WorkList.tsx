@@ -55,7 +55,7 @@ export function WorkList<Item extends { id: string }>({
   return (
     <Screen
       title={MODULE_NAMES[module]}
-      subtitle={`${company.name} · ${site?.name}`}
+      subtitle={`${site?.name} · ${company.name}`}
       body="list"
       gloved={module === "crossdock"}
       tools={tools}

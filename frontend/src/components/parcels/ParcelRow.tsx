@@ -61,8 +61,8 @@ export function ParcelRow({ parcel, view, ...row }: ParcelRowProps): ReactNode {
       {...STATUS_LOOKS[parcel.status]}
       title={<TrackingNumber value={parcel.trackingNo} />}
       facts={[
-        personOf(parcel, view.ledger) ?? carrierName(parcel.carrier),
         binOf(parcel, view.ledger),
+        personOf(parcel, view.ledger) ?? carrierName(parcel.carrier),
         !days && timeAgo(parcel.statusAt),
       ]}
       end={<StandingPill parcel={parcel} />}

@@ -74,7 +74,7 @@ function ShelfRow({
     <ParcelRow
       parcel={parcel}
       view={view}
-      facts={[personOf(parcel, view.ledger), isStray && `On record: ${onRecord}`]}
+      facts={[isStray && `On record: ${onRecord}`, personOf(parcel, view.ledger)]}
       end={<Pill {...SIGHTINGS[sighting]} />}
     />
   );
