@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { decide } from "@handtrail/domain";
+import { decide, postRecords } from "@handtrail/domain";
 import { printAsync } from "expo-print";
 import { screen } from "expo-router/testing-library";
 import { memoryBackend } from "../../test/support/memoryBackend";
@@ -59,4 +59,35 @@ test("a master ships although the printer fails, and the screen says how to prin
   expect(screen.getByText(/has shipped, but its label did not print/)).toBeOnTheScreen();
   await tap("Print label");
   expect(printed()).toHaveLength(2);
+});
+
+async function shipCartonToAddress({ connect, url, dock, ledger, siteId }, trackingNo) {
+  const envelope = { recordId: randomUUID(), siteId, at: new Date().toISOString(), revision: 1 };
+  const actions = [
+    { type: "master.created", payload: {} },
+    { type: "master.child_added", payload: { trackingNo } },
+    { type: "master.closed", payload: {} },
+    { type: "master.shipped", payload: { nextCarrier: "dpd", destination: "Hull" } },
+  ].map((action) => ({ id: randomUUID(), ...envelope, ...action }));
+  // /sync does not accept master.shipped.
+  const shipAction = actions.pop();
+  await connect(url, dock.token).sync({ actions });
+  const actor = { role: "dock", subscribed: ["crossdock"], now: envelope.at };
+  postRecords(decide(shipAction, ledger, actor).writes, ledger);
+}
+
+test.each([
+  ["Receive", ["New parcel, same number", "Save"]],
+  ["Scan many", ["New parcel, same number"]],
+])("%s creates a new parcel under a shipped carton's number", async (flow, buttons) => {
+  const backend = memoryBackend();
+  await shipCartonToAddress(backend, "CTN-0001");
+  await launch(backend, backend.dock);
+  await tap(flow);
+  await showBarcode("CTN-0001");
+  for (const button of buttons) await tap(button);
+  expect(backend.ledger.packages.where("trackingNo", "CTN-0001")).toMatchObject([
+    { status: "shipped" },
+    { status: "received" },
+  ]);
 });

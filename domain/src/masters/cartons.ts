@@ -1,7 +1,7 @@
 import type { Step } from "../actions/step";
 import type { LabelInput } from "../packages/inputs";
-import { parcelOnLabel } from "../packages/intake";
-import type { Parcel } from "../packages/parcel";
+import { parcelByNumber, parcelOnLabel } from "../packages/intake";
+import { isClosed, type Parcel } from "../packages/parcel";
 import { found, refuse } from "../refusal";
 import { DAY } from "../time";
 import { masterOnLabel } from "./label";
@@ -28,7 +28,10 @@ export function scannedCarton(
   label: LabelInput & { trackingNo: string; stillHere?: boolean },
 ): Parcel | undefined {
   const named = masterOnLabel(step.ledger, label.trackingNo);
-  const carton = parcelOnLabel(step.ledger, label, "crossdock");
+  const match = parcelByNumber(step.ledger, label.trackingNo);
+  // Whatever its destination, a shipped carton may have been left behind or may be arriving here.
+  const isShipped = match?.status === "shipped" && !isClosed(match);
+  const carton = isShipped ? match : parcelOnLabel(step.ledger, label, "crossdock");
   // A master may be named after one of its cartons, so a known carton comes first.
   if (named && !carton)
     refuse("master_label", `That is the label of master ${named.reference}. Scan a carton.`);

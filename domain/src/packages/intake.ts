@@ -1,3 +1,4 @@
+import { refuseNumberReuse } from "../actions/rule";
 import type { Step, Telling } from "../actions/step";
 import { type Module, MODULE_NAMES } from "../company/access";
 import type { LedgerView } from "../ledger/ledger";
@@ -15,6 +16,16 @@ export function parcelByNumber(ledger: LedgerView, trackingNo: string): Parcel |
   return matches.find((parcel) => !parcel.finishedAt) ?? matches[0];
 }
 
+/**
+ * Whether a new parcel may take `parcel`'s number: it is closed, or was shipped to an outside address.
+ * A phone may not hold the carton's master. It then returns true, and the server decides.
+ */
+export function isNumberReusable(ledger: LedgerView, parcel: Parcel): boolean {
+  if (isClosed(parcel)) return true;
+  if (parcel.status !== "shipped" || !parcel.masterId) return false;
+  return !ledger.masters.get(parcel.masterId)?.destinationSiteId;
+}
+
 /** The open parcel of this module that a label names, or undefined if the label is a new one. */
 export function parcelOnLabel(
   ledger: LedgerView,
@@ -22,9 +33,10 @@ export function parcelOnLabel(
   module: Module,
 ): Parcel | undefined {
   const match = label.trackingNo ? parcelByNumber(ledger, label.trackingNo) : undefined;
-  if (!match || (isClosed(match) && label.reuseNumber)) return undefined;
+  if (!match) return undefined;
   const details = { recordId: match.id };
-  if (isClosed(match)) {
+  if (isNumberReusable(ledger, match)) {
+    if (label.reuseNumber) return undefined;
     const standing = standingName(match).toLowerCase();
     refuse(
       "duplicate_closed",
@@ -39,6 +51,7 @@ export function parcelOnLabel(
       details,
     );
   }
+  if (match.status === "shipped" && label.reuseNumber) refuseNumberReuse();
   return match;
 }
 

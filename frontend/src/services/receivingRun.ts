@@ -1,6 +1,6 @@
 import {
   type Carrier,
-  isClosed,
+  isNumberReusable,
   type LabelInput,
   masterOnLabel,
   mayMove,
@@ -82,14 +82,15 @@ export class ReceivingRun {
     const { trackingNo } = label;
     const { ledger, profile } = shift.view.get();
     const match = parcelByNumber(ledger, trackingNo);
-    const twin = match && label.reuseNumber && isClosed(match) ? undefined : match;
+    const canReuseNumber = match && isNumberReusable(ledger, match);
+    const twin = canReuseNumber && label.reuseNumber ? undefined : match;
     if (twin && !(twin.module === module && mayMove(twin, "received", profile.user))) {
       this.snag({
         signal: "duplicate",
         trackingNo,
         parcelId: twin.id,
-        message: isClosed(twin) ? "This number belongs to a closed parcel." : "Already received.",
-        insist: isClosed(twin) ? { ...label, reuseNumber: true } : undefined,
+        message: canReuseNumber ? "This number belongs to a closed parcel." : "Already received.",
+        insist: canReuseNumber ? { ...label, reuseNumber: true } : undefined,
       });
       return "duplicate";
     }

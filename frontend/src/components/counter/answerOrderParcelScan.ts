@@ -1,4 +1,4 @@
-import { isClosed } from "@handtrail/domain";
+import { isNumberReusable } from "@handtrail/domain";
 import { lookUpNumber } from "../../services/lookUp";
 import type { Shift } from "../../services/shift";
 import { answerLabel, type ScannedLabel } from "../scan/answerLabel";
@@ -13,7 +13,8 @@ export function answerOrderParcelScan(
 ): Answering {
   return answerLabel(scan, async (label) => {
     const existingParcel = await lookUpNumber(shift, label.trackingNo);
-    if (!existingParcel || !isClosed(existingParcel)) return acceptLabel(label);
+    if (!existingParcel || !isNumberReusable(shift.view.get().ledger, existingParcel))
+      return acceptLabel(label);
     return {
       signal: "duplicate",
       message: "This number belongs to a closed parcel.",

@@ -1,4 +1,4 @@
-import { type Employee, isClosed, whereabouts } from "@handtrail/domain";
+import { type Employee, isNumberReusable, whereabouts } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useEntry } from "../../hooks/useEntry";
@@ -91,7 +91,8 @@ export function CollectScreen(): ReactNode {
 
   async function accept(read: ScannedLabel): Promise<ScanAnswer> {
     const twin = await lookUpNumber(shift, read.trackingNo);
-    if (twin && !isClosed(twin)) router.replace(`/mailroom/desk-pickup?ids=${twin.id}`);
+    if (twin && !isNumberReusable(shift.view.get().ledger, twin))
+      router.replace(`/mailroom/desk-pickup?ids=${twin.id}`);
     // A delivered parcel that goes back out is a new journey under the same number.
     else setLabel({ ...read, reuseNumber: true });
     return { signal: "good" };

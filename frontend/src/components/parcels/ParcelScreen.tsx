@@ -1,8 +1,8 @@
-import { isClosed, type Module, type Parcel } from "@handtrail/domain";
+import { isNumberReusable, type Module, type Parcel } from "@handtrail/domain";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { type ParcelStory, useParcelStory } from "../../store/parcel";
-import { useProfile } from "../../store/shift";
+import { useProfile, useWorkView } from "../../store/shift";
 import { ActionGrid } from "../ActionGrid";
 import { Awaiting } from "../Blank";
 import { Button, IconButton } from "../Button";
@@ -20,7 +20,8 @@ interface ParcelScreenProps {
 }
 
 function DuplicateNotice({ parcel, module }: { parcel: Parcel; module: Module }): ReactNode {
-  if (!isClosed(parcel))
+  const { ledger } = useWorkView();
+  if (!isNumberReusable(ledger, parcel))
     return <Notice tone="warning" message="This number was already received." />;
   const onPress = (): void =>
     router.replace(`/packages/receive?module=${module}&reuse=${parcel.trackingNo}`);
