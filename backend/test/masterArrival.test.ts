@@ -102,3 +102,9 @@ test("a master cannot be shipped to a deleted site", async () => {
   expect((await dan.label(master, { destinationSiteId: site.id })).status).toBe(404);
   expect((await dan.read(master)).status).toBe("closed");
 });
+
+test("a carton cannot be moved to the mailroom of a company without Internal Ops", async () => {
+  const { dock } = await server.company({ modules: ["crossdock"] });
+  const carton = await dock.receive({ module: "crossdock" });
+  expect((await dock.event(carton, "moved_to_mailroom")).body.code).toBe("module_off");
+});

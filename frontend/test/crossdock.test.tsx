@@ -91,3 +91,18 @@ test.each([
     { status: "received" },
   ]);
 });
+
+test.each([
+  [["crossdock"], 0],
+  [["crossdock", "internal_ops"], 1],
+])(
+  "with the modules %j, a carton has %i Move to mailroom buttons",
+  async (modules, buttonCount) => {
+    const backend = memoryBackend({ modules });
+    await launch(backend, backend.dock);
+    await tap("Receive");
+    await showBarcode("CTN-0001");
+    await tap("Save");
+    expect(screen.queryAllByRole("button", { name: "Move to mailroom" })).toHaveLength(buttonCount);
+  },
+);

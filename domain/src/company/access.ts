@@ -37,14 +37,21 @@ export function workModules({ role, subscribed }: Clearance): Module[] {
   return ROLE_MODULES[role].filter((module) => subscribed.includes(module));
 }
 
-export function requireModule({ role, subscribed }: Clearance, module: Module): void {
-  const name = MODULE_NAMES[module];
-  if (!ROLE_MODULES[role].includes(module)) {
-    throw new Refusal(403, "wrong_role", `Your role does not work in ${name}.`);
-  }
+export function requireSubscription({ subscribed }: Clearance, module: Module): void {
   if (!subscribed.includes(module)) {
-    throw new Refusal(403, "module_off", `${name} is not enabled for your company.`);
+    throw new Refusal(
+      403,
+      "module_off",
+      `${MODULE_NAMES[module]} is not enabled for your company.`,
+    );
   }
+}
+
+export function requireModule(clearance: Clearance, module: Module): void {
+  if (!ROLE_MODULES[clearance.role].includes(module)) {
+    throw new Refusal(403, "wrong_role", `Your role does not work in ${MODULE_NAMES[module]}.`);
+  }
+  requireSubscription(clearance, module);
 }
 
 export function requireAdmin({ role }: Pick<Clearance, "role">): void {

@@ -1,7 +1,7 @@
 import type { Payload } from "../actions/action";
 import { aliasOf, type Rules } from "../actions/rule";
 import type { Step, Telling } from "../actions/step";
-import { type Module, requireAdmin } from "../company/access";
+import { type Module, requireAdmin, requireSubscription } from "../company/access";
 import { takesParcels } from "../directory/employee";
 import { LIMITS } from "../limits";
 import { reweigh } from "../masters/load";
@@ -192,7 +192,10 @@ export const parcelRules = {
     else if (!parcel.locationId) refuse("same_location", "It is in no bin already.");
     return putIn(step, locationId);
   }),
-  "package.moved_to_mailroom": moving("moved_to_mailroom", () => ({ module: "internal_ops" })),
+  "package.moved_to_mailroom": moving("moved_to_mailroom", (_parcel, _payload, step) => {
+    requireSubscription(step.actor, "internal_ops");
+    return { module: "internal_ops" };
+  }),
 
   "package.edited": moving("edited", correct),
   "package.damaged": moving("damaged", (parcel, { damaged, damageType, ...rest }, step) => {

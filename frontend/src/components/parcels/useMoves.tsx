@@ -48,7 +48,7 @@ function orderStep(parcel: Parcel): Offer | undefined {
 /** The buttons for what the status table allows on a parcel. */
 export function useMoves(parcel: Parcel): Moves {
   const shift = useShift();
-  const { user, modules } = useProfile();
+  const { user, company, modules } = useProfile();
   const { toast, ask } = usePrompts();
   const [open, setOpen] = useState<{ Overlay: ComponentType<ParcelDialogProps> }>();
   const show = (Overlay: ComponentType<ParcelDialogProps>) => () => setOpen({ Overlay });
@@ -129,7 +129,10 @@ export function useMoves(parcel: Parcel): Moves {
     },
   ];
   const allowed = offers.filter(
-    ({ move }) => modules.includes(parcel.module) && mayMove(parcel, move, user),
+    ({ move }) =>
+      modules.includes(parcel.module) &&
+      mayMove(parcel, move, user) &&
+      (move !== "moved_to_mailroom" || company.modules.includes("internal_ops")),
   );
   const canConsolidate =
     modules.includes("crossdock") && isLooseCarton(parcel) && parcel.siteId === user.siteId;
