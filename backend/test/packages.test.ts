@@ -158,6 +158,14 @@ test("PATCH needs the version, and cannot set the status", async () => {
   });
 });
 
+test("a PATCH that omits damageType keeps the stored one", async () => {
+  const path = `/packages/${(await clerk.receive()).id}`;
+  await ok(clerk.upload(`${path}/photos`, await photo()));
+  const { version } = await ok(clerk.patch(path, { version: 1, damaged: true, damageType: "wet" }));
+  const { damageType } = await ok(clerk.patch(path, { version, damaged: true, pieces: 2 }));
+  expect(damageType).toBe("wet");
+});
+
 test("search finds any part of a number, an employee, and a status, a page at a time", async () => {
   const { clerk: finder, addEmployee } = await server.company();
   const numbers = ["1Z7Q4W2X0358204171", "ABC-1234", "1234-XYZ"];

@@ -203,7 +203,7 @@ export const parcelRules = {
     return {
       ...correct(parcel, rest, step),
       damaged,
-      damageType: damaged ? (damageType ?? "other") : null,
+      damageType: damaged ? (damageType ?? parcel.damageType ?? "other") : null,
     };
   }),
   "package.closed": (step, payload) => {
