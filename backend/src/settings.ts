@@ -29,6 +29,20 @@ const gatewaySettings = {
   SMS_TIMEOUT_SECONDS: z.coerce.number("must be from 1 to 30.").int().min(1).max(30).default(10),
 };
 
+const proxyAddressesSchema = z.array(
+  z.union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(["loopback", "linklocal", "uniquelocal"]),
+  ]),
+);
+
+function isTrustProxyValue(value: string): boolean {
+  return /^\d+$/.test(value) || proxyAddressesSchema.safeParse(value.split(/\s*,\s*/)).success;
+}
+
 export const settingsSchema = z.object({
   DATABASE_URL: z
     .string(required("postgresql://handtrail:secret@localhost/handtrail"))
@@ -55,7 +69,13 @@ export const settingsSchema = z.object({
   }),
   MAIL_FROM: z.string(required("Handtrail <parcels@example.com>")).includes("@"),
   ...gatewaySettings,
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isTrustProxyValue,
+      "must be the number of proxies, or their comma-separated IP addresses. Example: 1",
+    )
+    .optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"], required("info")).default("info"),
 });
 export type Settings = z.infer<typeof settingsSchema>;

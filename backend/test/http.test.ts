@@ -61,3 +61,18 @@ test("faulty settings are each named", () => {
     });
   expect(read).toThrow(/PUBLIC_URL is missing or not valid.*\nSECRET_KEY must be 32.*\nSMTP_URL/);
 });
+
+test.for(["true", "proxy.example.com"])("TRUST_PROXY=%s is rejected by name", (TRUST_PROXY) => {
+  expect(() => readSettings(settingsSchema, { ...server.env, TRUST_PROXY })).toThrow(
+    /^TRUST_PROXY must be/,
+  );
+});
+
+test.for(["1", "10.0.0.1", "loopback, 10.0.0.0/8,::1"])(
+  "TRUST_PROXY=%s is accepted",
+  (TRUST_PROXY) => {
+    expect(readSettings(settingsSchema, { ...server.env, TRUST_PROXY })).toMatchObject({
+      TRUST_PROXY,
+    });
+  },
+);
