@@ -54,8 +54,8 @@ CREATE INDEX packages_of_order ON packages (company_id, order_id) WHERE order_id
 CREATE INDEX packages_of_master ON packages (company_id, master_id) WHERE master_id IS NOT NULL;
 CREATE INDEX packages_addressee_search ON packages USING gin (fragments(lower(addressee)))
   WITH (fastupdate = off) WHERE addressee IS NOT NULL;
--- Every search reads the whole pending list, so it is kept short.
-CREATE INDEX packages_search ON packages USING gin (fragments(tracking_no)) WITH (gin_pending_list_limit = 256);
+-- A job merges the pending list every minute, so that a write rarely has to.
+CREATE INDEX packages_search ON packages USING gin (fragments(tracking_no));
 CREATE INDEX packages_changed ON packages (company_id, changed_xid, id);
 CREATE INDEX packages_unswept ON packages (company_id, finished_at)
   WHERE finished_at IS NOT NULL AND swept_events < event_count;

@@ -1,5 +1,6 @@
+import type { RequestListener } from "node:http";
 import cors from "cors";
-import express, { type Express } from "express";
+import express from "express";
 import { signInPages } from "./auth/pageRoutes";
 import type { Context } from "./context";
 import { answerErrors } from "./http/errors";
@@ -23,7 +24,7 @@ export interface Frontends {
 export function buildApp(
   context: Context,
   { webRoot, origins, callbacks = [] }: Frontends,
-): Express {
+): RequestListener {
   const { PUBLIC_URL, TRUST_PROXY } = context.settings;
   const returnAddresses = [
     "handtrail://auth/callback",
@@ -33,15 +34,22 @@ export function buildApp(
 
   const app = express();
   app.set("etag", false);
+  app.disable("x-powered-by");
   // Express reads a number as a count of hops, and text as addresses.
   if (TRUST_PROXY)
     app.set("trust proxy", /^\d+$/.test(TRUST_PROXY) ? Number(TRUST_PROXY) : TRUST_PROXY);
-  app.use(requestLog(context.log), securityHeaders(PUBLIC_URL, returnAddresses));
   if (origins) app.use(cors({ origin: origins, maxAge: 600 }));
   app.use("/api/auth", signInPages(context, returnAddresses));
   app.use("/api", apiRouter(context, ROUTES));
   app.use(pickupPage(context));
   if (webRoot) app.use(webApp(webRoot));
   app.use(answerErrors);
-  return app;
+
+  // Both run standalone: they cost far more once Express has extended the request and response.
+  const logRequest = requestLog(context.log);
+  const setSecurityHeaders = securityHeaders(PUBLIC_URL, returnAddresses);
+  return (request, response) => {
+    logRequest(request, response);
+    setSecurityHeaders(request, response, () => app(request, response));
+  };
 }

@@ -9,6 +9,10 @@ export function withoutPersonalData(error: Error & { code?: unknown }): object {
   };
 }
 
-export function createLog(level: string, destination?: DestinationStream): Logger {
+/** The default destination batches its writes to stdout, and flushes when the process exits. */
+export function createLog(
+  level: string,
+  destination: DestinationStream = pino.destination({ sync: false }),
+): Logger {
   return pino({ level, serializers: { err: withoutPersonalData } }, destination);
 }

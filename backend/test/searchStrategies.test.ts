@@ -4,6 +4,8 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { ok } from "../../test/support/staff";
 import { useServer } from "../../test/support/useServer";
+import { mergeSearchIndexes } from "../src/db/mergeSearchIndexes";
+import { enqueue } from "../src/jobs/queue";
 
 // Exceeds the search's sample and, at a page size of 1 or 2, its scan limit. The queries below
 // therefore reach the index lookup, the scan, and the index lookup after an incomplete scan.
@@ -109,3 +111,19 @@ test.each(["PKG", getTrackingNo(694)])(
     expect((await ok(admin.get("/packages"))).items).toContainEqual(match);
   },
 );
+
+test("a long number matches only in full, although the lookup uses its last characters", async () => {
+  const { id } = await admin.receive({ trackingNo: "AAAA-555566667777" });
+  await admin.receive({ trackingNo: "BBBB-555566667777" });
+  const { items } = await ok(admin.get("/packages?query=AAAA-555566667777"));
+  expect(items).toMatchObject([{ id }]);
+});
+
+test("the merge job empties the search index's pending list", async () => {
+  const { db } = server.context;
+  await otherCompany.clerk.receive();
+  await enqueue(db, mergeSearchIndexes, {});
+  await server.drainJobs();
+  const rows = await db.rows("SELECT gin_clean_pending_list('packages_search')::int AS pages");
+  expect(rows).toEqual([{ pages: 0 }]);
+});

@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import { SECOND } from "@handtrail/domain";
 import pg from "pg";
 
@@ -17,7 +17,7 @@ export interface Database extends Sql {
 
 /** For hot statements whose best plan does not depend on their values. */
 export function prepared(text: string): Statement {
-  return { name: createHash("sha1").update(text).digest("hex"), text };
+  return { name: hash("sha1", text), text };
 }
 
 /**
@@ -31,8 +31,18 @@ export function hideFromPlanner(placeholder: string, sqlType: string): string {
 // Rows come back as the API shows them: times as ISO text, and hashes as hex.
 const { builtins, getTypeParser } = pg.types;
 const parseTime: (text: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+const UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
+
+/** Going through a Date is a large part of the cost of a list, and a UTC timestamp needs none. */
+function convertToIso(timestamp: string): string {
+  const match = UTC_TIMESTAMP.exec(timestamp);
+  if (!match) return parseTime(timestamp).toISOString();
+  const [, date, time, fraction = ""] = match;
+  return `${date}T${time}.${fraction.padEnd(3, "0")}Z`;
+}
+
 const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) => parseTime(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, convertToIso);
 types.setTypeParser(builtins.BYTEA, (text: string) => text.slice("\\x".length));
 
 function sqlOn(client: pg.Pool | pg.PoolClient): Sql {

@@ -21,15 +21,18 @@ export function allOf(...conditions: (string | false | null | undefined)[]): str
 // As in the SQL function `fragments`.
 const FRAGMENT_LENGTH = 4;
 const MAX_WORDS = 6;
-const MAX_INDEXED_CHARACTERS = 40;
+const MAX_INDEXED_CHARACTERS = 12;
 
 function quoteLexeme(characters: string[]): string {
   return `'${characters.join("").replace(/['\\]/g, "$&$&")}'`;
 }
 
-/** The fewest fragments that cover `word`. More would add index lookups and exclude few rows. */
+/**
+ * The fewest fragments that cover the distinctive part of `word`. A carrier's prefix and a mail
+ * domain are left out: they exclude few rows, and their index entries grow with the history.
+ */
 function getFragmentTerms(word: string): string[] {
-  const characters = [...word].slice(0, MAX_INDEXED_CHARACTERS);
+  const characters = [...word.replace(/(?<=.{4})@.*/u, "")].slice(-MAX_INDEXED_CHARACTERS);
   if (characters.length < FRAGMENT_LENGTH) return [`${quoteLexeme(characters)}:*`];
   const terms = [quoteLexeme(characters.slice(0, FRAGMENT_LENGTH))];
   for (let end = characters.length; end > FRAGMENT_LENGTH; end -= FRAGMENT_LENGTH)

@@ -1,7 +1,9 @@
-import type { RequestHandler } from "express";
 import helmet from "helmet";
 
-export function securityHeaders(publicUrl: string, returnAddresses: string[]): RequestHandler {
+export function securityHeaders(
+  publicUrl: string,
+  returnAddresses: string[],
+): ReturnType<typeof helmet> {
   const secure = publicUrl.startsWith("https:");
   // Browsers hold the redirect after a form against form-action too.
   const returnTargets = returnAddresses

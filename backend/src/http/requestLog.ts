@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-import type { Request, RequestHandler, Response } from "express";
+import type { IncomingMessage, ServerResponse } from "node:http";
 import type { Logger } from "pino";
-import { pinoHttp } from "pino-http";
+import { type HttpLogger, pinoHttp } from "pino-http";
 import { withoutPersonalData } from "../log";
 
 /** One line for each request. It has no query, header or body, since those hold names and codes. */
-export function requestLog(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
+export function requestLog(logger: Logger): HttpLogger {
+  return pinoHttp({
     logger,
     wrapSerializers: false,
     genReqId(_, response) {
@@ -15,12 +15,12 @@ export function requestLog(logger: Logger): RequestHandler {
       return id;
     },
     serializers: {
-      req: ({ id, method, originalUrl }: Request) => ({
+      req: ({ id, method, url }: IncomingMessage) => ({
         id,
         method,
-        path: originalUrl.split("?", 1)[0],
+        path: url?.split("?", 1)[0],
       }),
-      res: ({ statusCode }: Response) => ({ statusCode }),
+      res: ({ statusCode }: ServerResponse) => ({ statusCode }),
       err: withoutPersonalData,
     },
   });

@@ -1,6 +1,7 @@
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from "graphile-worker";
 import { sweepSignIns } from "../auth/sweep";
 import type { Context } from "../context";
+import { mergeSearchIndexes } from "../db/mergeSearchIndexes";
 import { orderJobs } from "../orders/jobs";
 import { recipientJobs } from "../recipients/jobs";
 import { custodyJobs } from "../custody/jobs";
@@ -10,6 +11,7 @@ import type { Job } from "./queue";
 
 export const JOBS: Job[] = [
   sweepSignIns,
+  mergeSearchIndexes,
   ...companyJobs,
   ...custodyJobs,
   ...recipientJobs,
