@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { admitAction } from "@handtrail/domain";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, test, vi } from "vitest";
 import { ok } from "../../test/support/staff";
 import { useServer } from "../../test/support/useServer";
 import { authenticate } from "../src/auth/sessions";
 import { actorOf } from "../src/sync/actor";
 import { commitRequest } from "../src/sync/groupCommit";
+import { applyRequests } from "../src/sync/writePath";
 
 // HTTP cannot guarantee that requests arrive in one turn of the event loop, so these tests call
 // commitRequest and authenticate directly.
@@ -25,9 +26,9 @@ await db.rows(`
   CREATE TRIGGER raise_error BEFORE INSERT ON packages
   FOR EACH ROW WHEN (NEW.tracking_no LIKE 'FAIL-%') EXECUTE FUNCTION raise_error()`);
 
-async function buildRequest(user, action) {
+async function buildRequest(user, ...actions) {
   const caller = await authenticate(context, `Bearer ${user.token}`);
-  return { caller, actor: actorOf(context, caller), batch: [admitAction(action)] };
+  return { caller, actor: actorOf(context, caller), batch: actions.map(admitAction) };
 }
 
 function buildReceive(user, trackingNo) {
@@ -55,6 +56,13 @@ async function countTransactions(outcomes) {
     outcomes.map(({ recordId }) => recordId),
   ]);
   return rows.length;
+}
+
+async function hasLockWait() {
+  const sessions = await db.rows(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return sessions.length > 0;
 }
 
 async function getEvents({ recordId }) {
@@ -153,6 +161,31 @@ test("a request that waits for a row lock does not block the others in its group
     return { blocked };
   });
   expect(await blocked).toMatchObject({ result: "applied" });
+});
+
+test("a batch that is resent while its first send commits builds on the first send's records", async () => {
+  const { associate } = acme;
+  const { id: locationId } = await acme.addBin("1");
+  const lockedParcel = await associate.receive({ module: "click_collect" });
+  const note = associate.action("package.other", lockedParcel.id, { note: "Dented" });
+  const create = associate.action("order.created", randomUUID(), {
+    orderNo: "W-1",
+    customerName: "Cam",
+  });
+  const shelve = associate.action(
+    "order.shelved",
+    create.recordId,
+    { locationId },
+    { after: create.id },
+  );
+
+  const { resent } = await db.transaction(async (tx) => {
+    await applyRequests(tx, [await buildRequest(associate, note, create)]);
+    const resent = associate.sync([note, create, shelve]);
+    await vi.waitUntil(hasLockWait, { timeout: 20_000 });
+    return { resent };
+  });
+  expect((await resent).orders).toMatchObject([{ status: "shelved" }]);
 });
 
 test("tokens that share a session query each resolve to their own user", async () => {

@@ -104,6 +104,13 @@ test("the index lookup excludes another company's package with the same number",
   expect(items).toMatchObject([{ companyId: acme.id }]);
 });
 
+test("the index lookup excludes another company's order with the same id", async () => {
+  const id = packages[0].actions[0].recordId;
+  const order = { id, orderNo: "SECRET-7731", customerName: "Sam Other" };
+  await ok(otherCompany.associate.post("/orders", order));
+  expect(await searchPages({ query: order.orderNo }, 1)).toEqual([]);
+});
+
 test.each(["PKG", getTrackingNo(694)])(
   "a search for %s returns the list's fields",
   async (query) => {

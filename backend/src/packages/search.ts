@@ -49,7 +49,9 @@ function matchOrder(companyId: string, words: string[]): Matcher {
         FROM orders WHERE company_id = packages.company_id AND id = packages.order_id)`,
     buildIndexCondition: (bind) => `
       company_id = ${bind(companyId, "uuid")}
-      AND order_id = ANY(ARRAY(SELECT id FROM orders WHERE ${holdsWords("search_text", words, bind)}))`,
+      AND order_id = ANY(ARRAY(
+        SELECT id FROM (SELECT * FROM orders WHERE ${holdsWords("search_text", words, bind)} OFFSET 0) orders
+        WHERE company_id = ${bind(companyId, "uuid")}))`,
   };
 }
 

@@ -76,13 +76,14 @@ export class StoredLedger implements LedgerView {
    * 200 takes the same few round trips as one action.
    */
   async settle<T>(decision: (ledger: LedgerView) => T): Promise<T> {
+    // Outcomes are read first, so that the records of every outcome found are visible too.
     // Masters and orders lock before their parcels.
     const tables = [
+      this.outcomes,
+      this.aliases,
       this.masters,
       this.orders,
       this.packages,
-      this.aliases,
-      this.outcomes,
       this.employees,
       this.locations,
       this.sites,
