@@ -6,7 +6,7 @@ import { recentRecipients } from "../services/recentRecipients";
 import { recipientIndexOf } from "../services/recipientIndex";
 import { stillAboard, trolleyOf } from "../services/trolley";
 import { useObserved } from "./session";
-import { useShift, useWorkView } from "./shift";
+import { useShift, useWorkView, useWorkViewSelector } from "./shift";
 
 export function useMailroomPiles(): Record<MailroomPile, Parcel[]> {
   const { device } = useShift();
@@ -25,9 +25,10 @@ export function useTrolleyLoad(): Parcel[] {
 
 /** Indexes the directory ahead of the first search. */
 export function useWarmDirectory(): void {
-  const view = useWorkView();
+  const { view } = useShift();
+  const employees = useWorkViewSelector(({ holdings }) => holdings.employees);
   useEffect(() => {
-    recipientIndexOf(view.holdings.employees);
-    recentRecipients(view);
-  }, [view]);
+    recipientIndexOf(employees);
+    recentRecipients(view.get());
+  }, [employees, view]);
 }
