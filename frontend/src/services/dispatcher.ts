@@ -47,7 +47,7 @@ interface Route {
 
 /** Sends an outbox. Whatever it throws means "try later", and leaves the rest queued. */
 export class Dispatcher {
-  /** The actions that the last answer parked. */
+  /** The actions that the last reply parked, except those that only follow a refused one. */
   readonly justParked = new Observable<OutboxItem[]>([]);
   /** The ids of the actions whose images are on their way up. */
   readonly uploading = new Observable<string[]>([]);
@@ -223,7 +223,8 @@ export class Dispatcher {
     const kept = await outbox.update(failed);
     for (const { id } of outcomes) this.uploads.delete(id);
     const parked = kept.filter((item) => item.parked);
-    if (parked.length > 0) this.justParked.set(parked);
+    const rootFailures = parked.filter((item) => item.parked?.problem?.code !== "follows_refusal");
+    if (rootFailures.length > 0) this.justParked.set(rootFailures);
     if (parked.length < kept.length) throw Refusal.of(HELD_UP);
   }
 }
