@@ -124,6 +124,8 @@ export class Session {
     if (!shift || !credential) return;
     this.credential = undefined;
     this.closeShift();
+    // Closing cancelled the shift's own cleanup, and this user may never sign in here again.
+    shift.scheduleImageCleanup();
     this.change({ shift: null, lapsed });
     // Another tab may have signed in again meanwhile.
     const stored = await this.storedCredential();

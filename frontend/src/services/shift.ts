@@ -43,6 +43,7 @@ export class Shift {
   readonly profile: Observable<Profile>;
   readonly view: Observable<WorkView>;
   private saving: Promise<unknown> = Promise.resolve();
+  private imageNamesAtOpen: string[] = [];
   private readonly onClose: (() => void)[] = [];
 
   constructor(private readonly start: ShiftStart) {
@@ -85,9 +86,9 @@ export class Shift {
       outbox.load(),
       this.workingSet.load(),
     ]);
-    // Not cancelled by `close`: a user who signs out may never open this outbox again.
-    device.later(STRAY_GRACE, () => void outbox.sweep(images).catch(() => undefined));
+    this.imageNamesAtOpen = images;
     this.onClose.push(
+      this.scheduleImageCleanup(),
       device.watchKeys(async (key) => {
         const change = await outbox.follow(key);
         // The other tab got through, so this one need not wait.
@@ -95,6 +96,13 @@ export class Shift {
         if (change) courier.nudge();
       }),
     );
+  }
+
+  /** Schedules the deletion of images that an app kill orphaned. Returns a cancel function. */
+  scheduleImageCleanup(): () => void {
+    return this.device.later(STRAY_GRACE, () => {
+      this.outbox.sweep(this.imageNamesAtOpen).catch(() => undefined);
+    });
   }
 
   close(): void {
