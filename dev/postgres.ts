@@ -43,7 +43,12 @@ export async function ensureDatabase(name: string): Promise<string> {
 }
 
 export function dropDatabase(name: string): Promise<void> {
-  return onServer((client) =>
-    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`),
-  );
+  return onServer(async (client) => {
+    // WITH (FORCE) fails for a role that is not a superuser while autovacuum is connected.
+    await client.query(
+      "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user",
+      [name],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }

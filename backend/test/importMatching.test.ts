@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { planImport } from "../src/directory/import/plan";
-import { eventually } from "../../test/support/mailbox";
+import { waitUntil } from "../../test/support/waitUntil";
 import { csvOf, importingCompany, staffRows } from "../../test/support/spreadsheets";
 import { ok } from "../../test/support/staff";
 import { useServer } from "../../test/support/useServer";
@@ -142,7 +142,7 @@ test("a running import shows its progress and none of its rows, and one that is 
     // The line in the log is the last thing that an import writes.
     await tx.rows("LOCK admin_log");
     const importing = acme.send(csvOf(staffRows(1500)));
-    await eventually(async () => (await progress(acme)).saved === 1500);
+    await waitUntil(async () => (await progress(acme)).saved === 1500);
     expect(await progress(other)).toEqual({ saved: 0, total: 0 });
     expect(await acme.stored()).toEqual([]);
     await tx.rows(

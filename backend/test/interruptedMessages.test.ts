@@ -2,7 +2,7 @@ import { DAY, MINUTE } from "@handtrail/domain";
 import { afterEach, expect, test, vi } from "vitest";
 import { fetchBundle, runCronJob } from "../../test/support/custody";
 import { mailAfter } from "../../test/support/recipientMail";
-import { freePort } from "../../test/support/server";
+import { findFreePort } from "../../test/support/ports";
 import { ok, unique } from "../../test/support/staff";
 import { useCounter } from "../../test/support/useCounter";
 import { smtpMailer } from "../src/messaging/mailer";
@@ -92,7 +92,7 @@ test("a recipient mail is not repeated if the connection closes before the reply
 
 test("a recipient mail is retried if the connection was refused", async () => {
   const address = await queueRecipientMail();
-  const SMTP_URL = `smtp://127.0.0.1:${await freePort()}`;
+  const SMTP_URL = `smtp://127.0.0.1:${await findFreePort()}`;
   context.mailer = smtpMailer({ ...context.settings, SMTP_URL });
   await mailAfter(server);
   context.mailer = mailer;

@@ -1,8 +1,8 @@
 import { DAY, HOUR, MINUTE } from "@handtrail/domain";
 import { describe, expect, test } from "vitest";
 import { codesIn, connectGateway, openCounter, someMobile } from "../../test/support/counter";
-import { eventually } from "../../test/support/mailbox";
-import { freePort } from "../../test/support/server";
+import { waitUntil } from "../../test/support/waitUntil";
+import { findFreePort } from "../../test/support/ports";
 import { apiClient, ok } from "../../test/support/staff";
 import { useCounter } from "../../test/support/useCounter";
 import { realContext } from "../src/context";
@@ -21,7 +21,7 @@ async function notifyInFlight(order) {
   let answer;
   gateway.hold = new Promise((resolve) => (answer = resolve));
   const call = counter.notify(order);
-  await eventually(() => textsTo(order).length > 0);
+  await waitUntil(() => textsTo(order).length > 0);
   gateway.hold = undefined;
   return { finish: () => (answer(), ok(call)) };
 }
@@ -54,7 +54,7 @@ describe("notifying", () => {
     const order = await counter.shelved();
     const settings = {
       ...server.context.settings,
-      PORT: await freePort(),
+      PORT: await findFreePort(),
       SMS_URL: gateway.url,
       LOG_LEVEL: "silent",
       DATABASE_POOL_SIZE: 2,

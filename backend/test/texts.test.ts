@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { someMobile } from "../../test/support/counter";
 import { startGateway } from "../../test/support/gateway";
-import { eventually } from "../../test/support/mailbox";
+import { waitUntil } from "../../test/support/waitUntil";
 import { useCounter } from "../../test/support/useCounter";
 import { gatewayTexter } from "../src/messaging/texter";
 import { readSettings, settingsSchema } from "../src/settings";
@@ -100,7 +100,7 @@ test("a user with a phone number signs in with a code sent by text", async () =>
       redirect: "manual",
     });
   await submit("signin");
-  const [code] = (await eventually(() => gateway.to(phone)[0])).match(/^\d{6}/);
+  const [code] = (await waitUntil(() => gateway.to(phone)[0])).match(/^\d{6}/);
   expect((await submit("verify", { code })).headers.get("Location")).toMatch(
     /^handtrail:\/\/auth\/callback\?code=/,
   );

@@ -5,8 +5,8 @@ import pg from "pg";
 import { expect, onTestFinished, test } from "vitest";
 import { serverUrl } from "../../dev/postgres";
 import { photo } from "../support/images";
-import { eventually } from "../support/mailbox";
-import { freePort } from "../support/server";
+import { waitUntil } from "../support/waitUntil";
+import { findFreePort } from "../support/ports";
 import { startProcess } from "../support/serverProcess";
 import { apiClient, ok } from "../support/staff";
 import { useServer } from "../support/useServer";
@@ -48,7 +48,7 @@ test("dropped database connections give 503, and then the server and its jobs re
   const [{ id }] = await server.context.db.rows(
     "SELECT id FROM graphile_worker.add_job('sweep_sign_ins')",
   );
-  await eventually(
+  await waitUntil(
     async () =>
       (await server.context.db.rows("SELECT FROM graphile_worker.jobs WHERE id = $1", [id]))
         .length === 0,
@@ -60,7 +60,7 @@ test("with the mail server down, a notice is queued and other work goes on", asy
   const { admin } = await server.company();
   const running = await startProcess({
     ...server.env,
-    SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+    SMTP_URL: `smtp://127.0.0.1:${await findFreePort()}`,
   });
   onTestFinished(() => running.end("SIGKILL"));
   const client = apiClient(running.url, admin.token);

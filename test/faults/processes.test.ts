@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { expect, onTestFinished, test } from "vitest";
-import { eventually } from "../support/mailbox";
+import { waitUntil } from "../support/waitUntil";
 import { startProcess } from "../support/serverProcess";
 import { apiClient, ok, unique } from "../support/staff";
 import { useServer } from "../support/useServer";
@@ -76,7 +76,7 @@ test("two processes share the load, and after a mail outage send each message on
     expect(order).toMatchObject({ status: "received", notifications: [{ status: "queued" }] });
 
   server.mailbox.refuseWith = undefined;
-  await eventually(async () => {
+  await waitUntil(async () => {
     await db.rows(
       "UPDATE graphile_worker._private_jobs SET run_at = now() WHERE run_at < now() + '1 hour'",
     );
@@ -97,7 +97,7 @@ test("kill -9 in the middle of writes loses nothing acknowledged, and a retry do
     acknowledged,
     unanswered,
   );
-  await eventually(() => acknowledged.length > 100);
+  await waitUntil(() => acknowledged.length > 100);
   await Promise.all([victim.end("SIGKILL"), writes]);
 
   expect(unanswered).toHaveLength(8);
@@ -113,7 +113,7 @@ test("on SIGTERM the requests in hand are answered, and the process ends cleanly
   const leaving = await started();
   const acknowledged = [];
   const writes = receiveUntilGone(apiClient(leaving.url, acme.clerk.token), acknowledged, []);
-  await eventually(() => acknowledged.length > 50);
+  await waitUntil(() => acknowledged.length > 50);
   const [code] = await Promise.all([leaving.end(), writes]);
   expect(code).toBe(0);
   expect(acknowledged.length).toBeLessThan(8 * 2000);

@@ -1,17 +1,7 @@
 import { once } from "node:events";
-import { setTimeout as sleep } from "node:timers/promises";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
-
-/** Waits for something that happens outside the request that caused it. */
-export async function eventually(find, what = "the condition") {
-  for (let waited = 0; waited < 15_000; waited += 20) {
-    const result = await find();
-    if (result) return result;
-    await sleep(20);
-  }
-  throw new Error(`Gave up waiting for ${what}.`);
-}
+import { waitUntil } from "./waitUntil";
 
 /** A real SMTP server that keeps what it accepts. Set `refuseWith` to a reply code to turn mail away. */
 export async function startMailbox() {
@@ -51,7 +41,7 @@ export async function startMailbox() {
     to: (address) => mails.filter((mail) => mail.to.text === address),
     /** The next unread mail to an address. */
     async next(address) {
-      const mail = await eventually(
+      const mail = await waitUntil(
         () => mailbox.to(address).find((m) => !read.has(m)),
         `a mail to ${address}`,
       );

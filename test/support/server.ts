@@ -1,7 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
-import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { runOnce } from "graphile-worker";
@@ -12,16 +10,10 @@ import { createLog } from "../../backend/src/log";
 import { listen } from "../../backend/src/server";
 import { readSettings, settingsSchema } from "../../backend/src/settings";
 import { dropDatabase, ensureDatabase } from "../../dev/postgres";
-import { eventually, startMailbox } from "./mailbox";
+import { startMailbox } from "./mailbox";
+import { waitUntil } from "./waitUntil";
+import { findFreePort } from "./ports";
 import { apiClient, foundCompany } from "./staff";
-
-export async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
-  await new Promise((resolve) => probe.close(resolve));
-  return port;
-}
 
 /**
  * The real server, on a throwaway database and media folder, mailing by SMTP to a local mailbox.
@@ -32,7 +24,7 @@ export async function startServer({ webRoot, env: extraEnv = {} } = {}) {
   const DATABASE_URL = await ensureDatabase(database);
   await migrate(DATABASE_URL);
   const mailbox = await startMailbox();
-  const port = await freePort();
+  const port = await findFreePort();
   const env = {
     DATABASE_URL,
     DATABASE_POOL_SIZE: "5",
@@ -72,7 +64,7 @@ export async function startServer({ webRoot, env: extraEnv = {} } = {}) {
       await runOnce({ ...workerOptions(context), concurrency: 1 });
       // runOnce can return before the last job's result is saved.
       const lockedJobsQuery = "SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL";
-      await eventually(
+      await waitUntil(
         async () => (await context.db.rows(lockedJobsQuery)).length === 0,
         "all jobs to be unlocked",
       );
