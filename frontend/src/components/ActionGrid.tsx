@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, Text, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, Text, View, type ViewStyle } from "react-native";
 import { corner, font, palette, space, target } from "../../constants/tokens";
 import { useLargeText } from "../hooks/useLargeText";
 import { Card } from "./Card";
@@ -44,22 +44,21 @@ export function ActionGrid({ offers }: { offers: Offer[] }): ReactNode {
   );
 }
 
-/** `offers` in a single row, for a screen's footer. It scrolls horizontally when they do not fit. */
+/** `offers` in a row, for a screen's footer. The row wraps when they do not fit. */
 export function ActionToolbar({ offers }: { offers: Offer[] }): ReactNode {
   return (
-    <ScrollView horizontal style={styles.toolbar} contentContainerStyle={styles.toolbarContent}>
+    <View style={styles.toolbar}>
       {offers.map((offer) => (
         <OfferButton key={offer.label} offer={offer} style={styles.toolbarButton} />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", padding: space.xs },
-  toolbar: { flexGrow: 0, marginHorizontal: -space.lg, marginVertical: -space.md },
-  toolbarContent: { flexGrow: 1, paddingHorizontal: space.xs },
-  toolbarButton: { flexGrow: 1, minWidth: target.thumb, paddingHorizontal: 6 },
+  toolbar: { flexDirection: "row", flexWrap: "wrap", margin: -space.md },
+  toolbarButton: { flexGrow: 1, minWidth: target.thumb, paddingHorizontal: space.xs },
   offer: {
     alignItems: "center",
     gap: space.xs,
