@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { parcelsOfOrder, pickupCode, Refusal } from "@handtrail/domain";
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
+import { DeviceEventEmitter } from "react-native";
 import { localNotifier } from "../../test/support/localNotifier";
 import { memoryBackend } from "../../test/support/memoryBackend";
 import { ACTIVATION_DELAY_MS } from "../src/hooks/useActivationDelay";
@@ -100,3 +101,16 @@ test("a tap that lands on Release as it appears does not release the order", asy
   await tap("Release");
   expect(releaseHandler).not.toHaveBeenCalled();
 });
+
+if (process.env.EXPO_OS === "android") {
+  test("the hardware back button returns from a matched code to the scanner", async () => {
+    const { backend, order } = await withOrder({ status: "notified", noticeId: randomUUID() });
+    backend.answer("POST /orders/verify", () => ({ order, ticket: "the ticket" }));
+    await launch(backend, backend.associate, { path: "/counter/pickup" });
+    await showBarcode(pickupCode("AB12"), { type: "qr" });
+    expect(screen.getByText("The code matches")).toBeOnTheScreen();
+
+    await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+    expect(screen.getByText(/^Scan the QR code/)).toBeOnTheScreen();
+  });
+}

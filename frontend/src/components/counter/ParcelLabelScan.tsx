@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from "react";
+import { useAndroidBackButton } from "../../hooks/useAndroidBackButton";
 import { useTask } from "../../hooks/useTask";
 import { useShift } from "../../store/shift";
 import { Button } from "../Button";
@@ -15,6 +16,7 @@ interface ParcelLabelScanProps extends Pick<ComponentProps<typeof Screen>, "titl
 /** A screen that reads the label of one of an order's parcels. */
 export function ParcelLabelScan({ onLabel, ...screen }: ParcelLabelScanProps): ReactNode {
   const shift = useShift();
+  useAndroidBackButton(screen.onBack);
 
   async function take(label?: ScannedLabel): Promise<ScanAnswer> {
     await onLabel(label);

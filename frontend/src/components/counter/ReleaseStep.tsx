@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { Text } from "react-native";
 import { font } from "../../../constants/tokens";
 import { isFinal } from "../../api/backend";
+import { useAndroidBackButton } from "../../hooks/useAndroidBackButton";
 import { explain, useTask } from "../../hooks/useTask";
 import { handOver } from "../../services/handOver";
 import { useShift } from "../../store/shift";
@@ -28,6 +29,7 @@ export function ReleaseStep({ match, surprise, onReleased, onBack }: ReleaseStep
   const [failure, setFailure] = useState<unknown>();
   const release = useTask(() => handOver(shift, match, key).then(onReleased), setFailure);
   const { customerName, orderNo, packages } = match.order;
+  useAndroidBackButton(onBack);
   return (
     <Screen
       title="Customer pickup"
