@@ -14,9 +14,10 @@ export function clockTime(at: string | number, timezone: string): string {
   });
 }
 
-/** "3 hours ago". */
+/** "3 hours ago", with no-break spaces so that it wraps as one unit. */
 export function timeAgo(at: string | number): string {
-  return moment().diff(at, "minutes") < 1 ? "just now" : moment(at).fromNow();
+  const relativeTime = moment().diff(at, "minutes") < 1 ? "just now" : moment(at).fromNow();
+  return relativeTime.replaceAll(" ", "\u00A0");
 }
 
 /** Comparable with a record's times, as text. */
