@@ -3,7 +3,8 @@ import { screen } from "expo-router/testing-library";
 import { openAuthSessionAsync } from "expo-web-browser";
 import { Linking } from "react-native";
 import { memoryBackend } from "../../test/support/memoryBackend";
-import { drawSignature, fire, launch, showBarcode, tap, type } from "./support/app";
+import { ACTIVATION_DELAY_MS } from "../src/hooks/useActivationDelay";
+import { drawSignature, fire, launch, settle, showBarcode, tap, type } from "./support/app";
 import { disk, keychain } from "./support/hardware";
 
 const uploaded = async (backend, url) =>
@@ -103,7 +104,10 @@ test("status, hold, desk pickup and transfer are one confirmation each", async (
     "Transfer",
     "Confirm transfer",
   ];
-  for (const step of steps) await tap(step);
+  for (const step of steps) {
+    await tap(step);
+    await settle(ACTIVATION_DELAY_MS);
+  }
   expect(backend.events.map(({ statusAfter }) => statusAfter)).toEqual([
     "received",
     "assigned",

@@ -1,4 +1,6 @@
+import { expect } from "@playwright/test";
 import bwip from "bwip-js";
+import { tap } from "./steps";
 
 /** Runs in the page. The camera becomes a canvas that shows cardboard, and whatever is held up to it. */
 export function installCamera() {
@@ -37,4 +39,11 @@ export async function showBarcode(page, text, bcid = "code128") {
     page,
     await bwip.toBuffer({ bcid, text, scale: 3, padding: 16, backgroundcolor: "ffffff" }),
   );
+}
+
+export async function takePhoto(page) {
+  // expo-camera reports that it is ready before the video has its first frame.
+  const HAVE_ENOUGH_DATA = 4;
+  await expect(page.locator("video")).toHaveJSProperty("readyState", HAVE_ENOUGH_DATA);
+  await tap(page, "Take photo");
 }

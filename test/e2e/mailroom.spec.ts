@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { photo } from "../support/images";
 import { ok } from "../support/staff";
-import { showBarcode } from "./camera";
+import { showBarcode, takePhoto } from "./camera";
 import { expect, test } from "./fixtures";
 import {
   assign,
@@ -75,7 +75,7 @@ test("Acceptance 4: damage needs a photo", async ({ acme: { clerk }, phone }) =>
   await tap(page, "Save");
   await expect(page.getByRole("alert")).toHaveText(/Add at least one photo/);
 
-  await tap(page, "Take photo");
+  await takePhoto(page);
   await expect(button(page, "Remove new photo 1")).toBeVisible();
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),

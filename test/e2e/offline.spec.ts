@@ -1,5 +1,6 @@
 import { ok } from "../support/staff";
 import { expectAccessible } from "./axe";
+import { takePhoto } from "./camera";
 import { expect, test } from "./fixtures";
 import {
   assign,
@@ -78,7 +79,7 @@ test("after a reload with the API unreachable, a parcel can be received and deli
   await receive(page, "NEW-0002");
   await assign(page, "Ann");
   await tap(page, "Photo & damage");
-  await tap(page, "Take photo");
+  await takePhoto(page);
   await expect(text(page, "Photos · 1 of 5")).toBeVisible();
   await tap(page, "Save");
   await deliver(page);

@@ -42,7 +42,15 @@ export function ConfirmStep({
       title={title}
       gloved={parcels[0].module === "crossdock"}
       fault={fault}
-      footer={<Button label={confirm} icon="checkmark-outline" busy={busy} onPress={submit} />}
+      footer={
+        <Button
+          label={confirm}
+          icon="checkmark-outline"
+          busy={busy}
+          delayActivation
+          onPress={submit}
+        />
+      }
     >
       <ChosenParcels parcels={parcels} />
       {children}
