@@ -25,7 +25,12 @@ export function Welcome({
   const scrollProps = useScrollToFocusedInput();
   return (
     <View role="main" onLayout={onLayout} style={[styles.screen, { paddingBottom: overlap }]}>
-      <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" bounces={false}>
+      <ScrollView
+        {...scrollProps}
+        contentContainerStyle={styles.scrollContent}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+      >
         <View
           style={[styles.band, low && styles.lowBand, { paddingTop: top + (low ? space.lg : 56) }]}
         >
@@ -55,15 +60,19 @@ export function Welcome({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.card },
+  scrollContent: { flexGrow: 1 },
+  // The band takes the spare height, which keeps the button within reach of a thumb.
   band: {
+    flexGrow: 1,
     alignItems: "center",
+    justifyContent: "center",
     gap: space.xs,
     paddingHorizontal: space.lg,
     paddingBottom: 64,
     overflow: "hidden",
     backgroundColor: palette.tealDark,
   },
-  lowBand: { paddingBottom: space.xl + space.lg },
+  lowBand: { flexGrow: 0, paddingBottom: space.xl + space.lg },
   circle: { position: "absolute", borderRadius: corner.pill, backgroundColor: palette.sheen },
   largeCircle: { width: 220, height: 220, top: -80, right: -60 },
   smallCircle: { width: 160, height: 160, bottom: -50, left: -50 },
