@@ -33,7 +33,7 @@ function Grip(): ReactNode {
   );
 }
 
-interface SheetProps {
+interface SheetDialogProps {
   title: string;
   onOpened?(): void;
   onClose(): void;
@@ -41,7 +41,7 @@ interface SheetProps {
 }
 
 /** Rises over a screen while it is rendered. Put it after that screen, not inside it. */
-export function Sheet({ title, onOpened, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onOpened, onClose, children }: SheetDialogProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const { overlap, onLayout } = useKeyboardOverlap();
   const isFocused = useIsFocused();
