@@ -6,6 +6,11 @@ const answerOf = ({ status, text }) => ({
   json: async () => JSON.parse(text),
 });
 
+function sumEventCounts({ text }) {
+  const matches = [...text.matchAll(/"eventCount":(\d+)/g)];
+  return matches.reduce((sum, [, eventCount]) => sum + Number(eventCount), 0);
+}
+
 /**
  * What lies between the phones and the server. Requests and replies wait here until the run moves
  * one of them on, so that they overtake each other, and the same seed gives the same order.
@@ -29,7 +34,8 @@ export function faultyNetwork({ dice, clock, mishap, trace }, server) {
       return server.send(request);
     }
     const both = await Promise.all([server.send(request), server.send(request)]);
-    return both.sort((a, b) => a.status - b.status)[0];
+    // The request that loses the race may return an older record. The choice must not depend on it.
+    return both.sort((a, b) => a.status - b.status || sumEventCounts(b) - sumEventCounts(a))[0];
   }
 
   async function forward({ request, caller }) {
