@@ -1,6 +1,7 @@
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from "graphile-worker";
 import { sweepSignIns } from "../auth/sweep";
 import type { Context } from "../context";
+import { analyzeGrownTables } from "../db/analyzeGrownTables";
 import { mergeSearchIndexes } from "../db/mergeSearchIndexes";
 import { orderJobs } from "../orders/jobs";
 import { recipientJobs } from "../recipients/jobs";
@@ -11,6 +12,7 @@ import type { Job } from "./queue";
 
 export const JOBS: Job[] = [
   sweepSignIns,
+  analyzeGrownTables,
   mergeSearchIndexes,
   ...companyJobs,
   ...custodyJobs,

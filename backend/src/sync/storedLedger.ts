@@ -13,6 +13,7 @@ import type {
 } from "@handtrail/domain";
 import { SITE_FIELDS } from "../company/sites";
 import { extendChains } from "../custody/chain";
+import { trackTableGrowth } from "../db/analyzeGrownTables";
 import type { Sql } from "../db/database";
 import { EMPLOYEE_FIELDS } from "../directory/employeeSql";
 import { LOCATION_FIELDS } from "../directory/locationSql";
@@ -113,6 +114,7 @@ export class StoredLedger implements LedgerView {
       saveParcels(tx, companyId, finishedFirst(parcels)),
       appendEvents(tx, companyId, links, keys),
       queueNews(tx, companyId, writes.events),
+      trackTableGrowth(tx, writes.events.length),
     ]);
   }
 }
