@@ -35,3 +35,23 @@ test("a list keeps its scroll position behind another screen", async ({
   await tap(page, "Back");
   await expect(button(page, /LONG-1050/)).toBeInViewport();
 });
+
+test("a list that was hidden in the middle of a scroll shows its rows again", async ({
+  acme: { clerk },
+  phone,
+}) => {
+  await receiveParcels(clerk);
+  const page = await phone(clerk);
+  await button(page, /LONG-1000/).hover();
+  await page.mouse.wheel(0, 3600);
+  await tap(page, /LONG-1050/);
+  await expect(text(page, "Cleo Clerk")).toBeVisible();
+  // Simulates the report that react-native-web sends 100 ms after the last scroll event.
+  await page.locator('[aria-label="LONG-1051"]').evaluate((row) => {
+    let list = row;
+    while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
+    list.dispatchEvent(new Event("scroll"));
+  });
+  await tap(page, "Back");
+  await expect(button(page, /LONG-1050/)).toBeInViewport();
+});

@@ -1,9 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { type ReactNode, useCallback } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useCallback, useRef } from "react";
 import { Freeze } from "react-freeze";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
+import { useIsListHidden } from "../hooks/useIsListHidden";
 import { useTask } from "../hooks/useTask";
 import { Card } from "./Card";
 
@@ -41,12 +41,13 @@ export function CardList<Item extends { id: string }>({
     ),
     [row],
   );
-  // A browser hides an unfocused screen with `display: none`. Unless it is frozen, FlashList
-  // then measures every row as 0 high, and renders all of `items` to fill the viewport.
-  const isHidden = !useIsFocused() && process.env.EXPO_OS === "web";
+  const listRef = useRef<FlashListRef<Item>>(null);
+  // Unless it is frozen, a hidden FlashList measures every row as 0 high and renders all `items`.
+  const isHidden = useIsListHidden(listRef);
   return (
     <Freeze freeze={isHidden}>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
