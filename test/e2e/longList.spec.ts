@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { ok } from "../support/staff";
 import { expect, test } from "./fixtures";
 import { button, tap, text } from "./steps";
 
@@ -54,4 +55,14 @@ test("a list that was hidden in the middle of a scroll shows its rows again", as
   });
   await tap(page, "Back");
   await expect(button(page, /LONG-1050/)).toBeInViewport();
+});
+
+test("a list in a sheet renders only the rows near its viewport", async ({ acme, phone }) => {
+  const names = Array.from({ length: 50 }, (_, index) => `Employee ${index}`);
+  await ok(acme.admin.upload("/employees/import", ["Name", ...names].join("\n")));
+  const parcel = await acme.clerk.receive();
+  const page = await phone(acme.clerk, { path: `/packages/${parcel.id}` });
+  await tap(page, "Assign");
+  await expect(button(page, /^Employee/).first()).toBeInViewport();
+  expect(await button(page, /^Employee/).count()).toBeLessThan(names.length / 2);
 });

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
-import { BackHandler, StyleSheet, Text, View } from "react-native";
+import { BackHandler, StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, corner, font, palette, space } from "../../constants/tokens";
 import { useKeyboardOverlap } from "../hooks/useKeyboard";
@@ -44,6 +44,8 @@ interface SheetDialogProps {
 export function Sheet({ title, onOpened, onClose, children }: SheetDialogProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const { overlap, onLayout } = useKeyboardOverlap();
+  // The library bounds the content only after its first layout, in which a list would render every row.
+  const maxHeight = useWindowDimensions().height;
   const isFocused = useIsFocused();
   useEffect(() => {
     if (process.env.EXPO_OS !== "android" || !isFocused) return;
@@ -70,7 +72,7 @@ export function Sheet({ title, onOpened, onClose, children }: SheetDialogProps):
           role="dialog"
           aria-modal
           aria-label={title}
-          style={[styles.sheet, { paddingBottom: Math.max(overlap, bottom) }]}
+          style={[styles.sheet, { maxHeight, paddingBottom: Math.max(overlap, bottom) }]}
         >
           <View style={styles.heading}>
             <Text role="heading" aria-level={2} style={[font.heading, styles.title]}>
