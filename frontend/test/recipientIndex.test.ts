@@ -73,3 +73,8 @@ test("any one slip anywhere in a name is forgiven", () => {
   );
   fc.assert(slips, { seed: 7, numRuns: 300 });
 });
+
+test("employees who share the matched word are in alphabetical order", () => {
+  const employees = ["John Young", "John Adams", "John Mills"].map((name) => person(name));
+  expect(found("john", [], employees)).toEqual(["John Adams", "John Mills", "John Young"]);
+});

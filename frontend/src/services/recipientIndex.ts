@@ -13,6 +13,12 @@ interface Listing {
   name: string[];
   /** Of the name and the department. */
   words: string[];
+  sortKey: string;
+}
+
+function compareByName(a: Listing, b: Listing): number {
+  if (a.sortKey === b.sortKey) return 0;
+  return a.sortKey < b.sortKey ? -1 : 1;
 }
 
 /** Chinese and Japanese names have no spaces, so each of their characters is a word. */
@@ -85,14 +91,14 @@ export class RecipientIndex {
   private *build(employees: Employee[]): Generator<void> {
     for (const employee of employees.filter(takesParcels)) {
       const [name, department] = [spellingsOf(employee.name), spellingsOf(employee.department)];
-      const listing = { employee, name, words: [...name, ...department] };
+      const listing = { employee, name, words: [...name, ...department], sortKey: name.join(" ") };
       this.listings.set(employee.id, listing);
       this.firstWords.add(name[0] ?? "", listing);
       for (const word of name.slice(1)) this.laterWords.add(word, listing);
       for (const word of department) this.departments.add(word, listing);
       if (this.listings.size % SLICE === 0) yield;
     }
-    for (const index of this.indexes) index.seal();
+    for (const index of this.indexes) index.finalize(compareByName);
   }
 }
 

@@ -28,21 +28,24 @@ export function fileUnder<Key, Value>(lists: Map<Key, Value[]>, key: Key, value:
   if (!lists.get(key)?.push(value)) lists.set(key, [value]);
 }
 
-/** Things filed under words, to be found by how a word starts. Add all, then seal, then look up. */
-export class WordIndex<Thing> {
-  private readonly things = new Map<string, Thing[]>();
+/** A prefix index from words to entries. Add all entries and call `finalize` before any lookup. */
+export class WordIndex<Entry> {
+  private readonly entriesByWord = new Map<string, Entry[]>();
   private readonly alike = new Map<string, string[]>();
   private words: string[] = [];
-  /** How many things are filed before each of the sorted words. */
+  /** The number of entries before each of the sorted words. */
   private readonly totals = [0];
 
-  add(word: string, thing: Thing): void {
-    if (!this.things.has(word)) for (const key of slipKeys(word)) fileUnder(this.alike, key, word);
-    fileUnder(this.things, word, thing);
+  add(word: string, entry: Entry): void {
+    if (!this.entriesByWord.has(word))
+      for (const key of slipKeys(word)) fileUnder(this.alike, key, word);
+    fileUnder(this.entriesByWord, word, entry);
   }
 
-  seal(): void {
-    this.words = [...this.things.keys()].sort();
+  /** `compareEntries` orders the entries that share a word. */
+  finalize(compareEntries: (a: Entry, b: Entry) => number): void {
+    for (const entries of this.entriesByWord.values()) entries.sort(compareEntries);
+    this.words = [...this.entriesByWord.keys()].sort();
     let total = 0;
     for (const word of this.words) this.totals.push((total += this.under(word).length));
   }
@@ -52,18 +55,18 @@ export class WordIndex<Thing> {
     return (this.totals[to] ?? 0) - (this.totals[from] ?? 0);
   }
 
-  *starting(typed: string): Generator<Thing> {
+  *starting(typed: string): Generator<Entry> {
     for (const word of this.words.slice(...this.span(typed))) yield* this.under(word);
   }
 
-  *startingNearly(typed: string): Generator<Thing> {
+  *startingNearly(typed: string): Generator<Entry> {
     for (const word of new Set(slipKeys(typed).flatMap((key) => this.alike.get(key) ?? []))) {
       if (startsNearly(word, typed)) yield* this.under(word);
     }
   }
 
-  private under(word: string): Thing[] {
-    return this.things.get(word) ?? [];
+  private under(word: string): Entry[] {
+    return this.entriesByWord.get(word) ?? [];
   }
 
   private span(typed: string): [number, number] {
