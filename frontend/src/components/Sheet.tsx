@@ -2,11 +2,11 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
-import { BackHandler, StyleSheet, Text, useWindowDimensions, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, Text, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, corner, font, palette, space } from "../../constants/tokens";
+import { useAndroidBackButton } from "../hooks/useAndroidBackButton";
 import { useKeyboardOverlap } from "../hooks/useKeyboard";
 import { IconButton } from "./Button";
 
@@ -46,11 +46,7 @@ export function Sheet({ title, onOpened, onClose, children }: SheetDialogProps):
   const { overlap, onLayout } = useKeyboardOverlap();
   // The library bounds the content only after its first layout, in which a list would render every row.
   const maxHeight = useWindowDimensions().height;
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (process.env.EXPO_OS !== "android" || !isFocused) return;
-    return BackHandler.addEventListener("hardwareBackPress", () => (onClose(), true)).remove;
-  }, [isFocused, onClose]);
+  useAndroidBackButton(onClose);
 
   return (
     <View onLayout={onLayout} style={styles.container}>
