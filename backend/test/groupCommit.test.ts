@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { admitAction } from "@handtrail/domain";
 import { beforeEach, expect, test, vi } from "vitest";
+import { installFailingInsertTrigger } from "../../test/support/failingInserts";
 import { ok } from "../../test/support/staff";
 import { useServer } from "../../test/support/useServer";
 import { authenticate } from "../src/auth/sessions";
@@ -18,13 +19,7 @@ beforeEach(async () => {
   acme = await server.company();
 });
 
-// Inserting a package with the number FAIL-<SQLSTATE> raises that error.
-await db.rows(`
-  CREATE FUNCTION raise_error() RETURNS trigger LANGUAGE plpgsql
-  AS $$ BEGIN RAISE EXCEPTION USING ERRCODE = right(NEW.tracking_no, 5); END $$`);
-await db.rows(`
-  CREATE TRIGGER raise_error BEFORE INSERT ON packages
-  FOR EACH ROW WHEN (NEW.tracking_no LIKE 'FAIL-%') EXECUTE FUNCTION raise_error()`);
+await installFailingInsertTrigger(db);
 
 async function buildRequest(user, ...actions) {
   const caller = await authenticate(context, `Bearer ${user.token}`);

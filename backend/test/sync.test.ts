@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
+import { installFailingInsertTrigger } from "../../test/support/failingInserts";
 import { photo } from "../../test/support/images";
 import { ok } from "../../test/support/staff";
 import { useServer } from "../../test/support/useServer";
@@ -12,13 +13,7 @@ beforeEach(async () => {
   ({ clerk, admin } = acme);
 });
 
-// A parcel with the number FAIL-<SQLSTATE> makes the database raise that error.
-await db.rows(`
-  CREATE FUNCTION fail() RETURNS trigger LANGUAGE plpgsql
-  AS $$ BEGIN RAISE EXCEPTION USING ERRCODE = right(NEW.tracking_no, 5); END $$`);
-await db.rows(`
-  CREATE TRIGGER fail BEFORE INSERT ON packages
-  FOR EACH ROW WHEN (NEW.tracking_no LIKE 'FAIL-%') EXECUTE FUNCTION fail()`);
+await installFailingInsertTrigger(db);
 
 const receive = (trackingNo) =>
   clerk.action("package.created", randomUUID(), { module: "internal_ops", trackingNo });

@@ -15,6 +15,13 @@ function receiveParcels(clerk) {
   return clerk.sync(actions);
 }
 
+async function scrollAndOpenParcel(page) {
+  await button(page, /LONG-1000/).hover();
+  await page.mouse.wheel(0, 3600);
+  await tap(page, /LONG-1050/);
+  await expect(text(page, "Cleo Clerk")).toBeVisible();
+}
+
 test("a list behind another screen stays virtualised", async ({ acme: { clerk }, phone }) => {
   await receiveParcels(clerk);
   const page = await phone(clerk);
@@ -29,10 +36,7 @@ test("a list keeps its scroll position behind another screen", async ({
 }) => {
   await receiveParcels(clerk);
   const page = await phone(clerk);
-  await button(page, /LONG-1000/).hover();
-  await page.mouse.wheel(0, 3600);
-  await tap(page, /LONG-1050/);
-  await expect(text(page, "Cleo Clerk")).toBeVisible();
+  await scrollAndOpenParcel(page);
   await tap(page, "Back");
   await expect(button(page, /LONG-1050/)).toBeInViewport();
 });
@@ -43,10 +47,7 @@ test("a list that was hidden in the middle of a scroll shows its rows again", as
 }) => {
   await receiveParcels(clerk);
   const page = await phone(clerk);
-  await button(page, /LONG-1000/).hover();
-  await page.mouse.wheel(0, 3600);
-  await tap(page, /LONG-1050/);
-  await expect(text(page, "Cleo Clerk")).toBeVisible();
+  await scrollAndOpenParcel(page);
   // Simulates the report that react-native-web sends 100 ms after the last scroll event.
   await page.locator('[aria-label="LONG-1051"]').evaluate((row) => {
     let list = row;
